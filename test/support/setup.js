@@ -1,0 +1,11 @@
+import fc from 'fast-check';
+
+fc.configureGlobal({seed: 20270110});
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
