@@ -1,0 +1,23 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="96dp"
+    android:height="96dp"
+    android:viewportWidth="100"
+    android:viewportHeight="100">
+
+    <path
+        android:fillColor="#FF8800"
+        android:pathData="M22,0H78A22,22 0 0 1 100,22V78A22,22 0 0 1 78,100H22A22,22 0 0 1 0,78V22A22,22 0 0 1 22,0Z" />
+
+    <path
+        android:fillColor="#FFFDF4"
+        android:pathData="M32.5,21H67.5A9.5,9.5 0 0 1 77,30.5V59L57,79H32.5A9.5,9.5 0 0 1 23,69.5V30.5A9.5,9.5 0 0 1 32.5,21Z" />
+
+    <path
+        android:fillColor="#FFCC6B"
+        android:pathData="M57,79V66A7,7 0 0 1 64,59H77Z" />
+
+    <path
+        android:fillColor="#FF8800"
+        android:pathData="M35,34H65A3,3 0 0 1 65,40H35A3,3 0 0 1 35,34ZM35,46.5H52.5A3,3 0 0 1 52.5,52.5H35A3,3 0 0 1 35,46.5Z" />
+</vector>

@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<TextView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@+id/chip"
+    style="@style/WidgetChip"
+    android:backgroundTint="@color/danger_tint"
+    android:drawableTint="@color/danger"
+    android:textColor="@color/danger" />
