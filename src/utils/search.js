@@ -75,27 +75,38 @@ function mapRangeToSource(text, start, end) {
   }
   const boundaries = Array.from(graphemeSegments(text), ({index}) => index);
   boundaries.push(text.length);
+
   // Prefixes are measured, because adjacent clusters can compose into one.
-  const getNormalizedOffset = boundary =>
-    normalizeSearchText(text.slice(0, boundary)).length;
-  const findLastBoundaryAt = offset =>
-    boundaries[
-      findFirstIndex(
-        boundaries,
-        boundary => getNormalizedOffset(boundary) > offset,
-      ) - 1
-    ];
-  const firstBoundaryAtEnd =
-    boundaries[
-      findFirstIndex(
-        boundaries,
-        boundary => getNormalizedOffset(boundary) >= end,
-      )
-    ];
+  function getNormalizedOffset(boundary) {
+    return normalizeSearchText(text.slice(0, boundary)).length;
+  }
+  function findIndexAfter(offset) {
+    return findFirstIndex(
+      boundaries,
+      boundary => getNormalizedOffset(boundary) > offset,
+    );
+  }
+
+  // The match can end inside a cluster's normalized form: "s" in "ß".
+  const clusterEnd = getNormalizedOffset(boundaries[findIndexAfter(end - 1)]);
   return {
-    start: findLastBoundaryAt(start),
-    end: findLastBoundaryAt(getNormalizedOffset(firstBoundaryAtEnd)),
+    start: boundaries[findIndexAfter(start) - 1],
+    end: boundaries[findIndexAfter(clusterEnd) - 1],
   };
+}
+
+function countLineBreaks(text) {
+  return text.split('\n').length - 1;
+}
+
+/** Returns the offset of line `lineIndex`, or the length after the last line. */
+function getLineStart(text, lineIndex) {
+  let start = 0;
+  for (let index = 0; index < lineIndex; index += 1) {
+    const lineBreak = text.indexOf('\n', start);
+    start = lineBreak === -1 ? text.length : lineBreak + 1;
+  }
+  return start;
 }
 
 /**
@@ -104,13 +115,20 @@ function mapRangeToSource(text, start, end) {
  */
 export function findMatchRange(text, query) {
   const normalizedQuery = normalizeSearchText(query);
-  const matchStart = normalizeSearchText(text).indexOf(normalizedQuery);
+  const normalizedText = normalizeSearchText(text);
+  const matchStart = normalizedText.indexOf(normalizedQuery);
   if (normalizedQuery === '' || matchStart === -1) {
     return null;
   }
-  return mapRangeToSource(
-    text,
-    matchStart,
-    matchStart + normalizedQuery.length,
+  // Both forms have the same lines, so only the matched lines are mapped.
+  const firstLineIndex = countLineBreaks(normalizedText.slice(0, matchStart));
+  const lastLineIndex = firstLineIndex + countLineBreaks(normalizedQuery);
+  const lineStart = getLineStart(text, firstLineIndex);
+  const column = matchStart - getLineStart(normalizedText, firstLineIndex);
+  const {start, end} = mapRangeToSource(
+    text.slice(lineStart, getLineStart(text, lastLineIndex + 1)),
+    column,
+    column + normalizedQuery.length,
   );
+  return {start: lineStart + start, end: lineStart + end};
 }
