@@ -1,0 +1,74 @@
+// The title is the body's first visible text, so instr() finds where it ends.
+const NOTE_SELECT = `
+  SELECT notes.id, notes.title, notes.color, notes.deadline, notes.updatedAt,
+    folders.name AS folderName,
+    CASE WHEN notes.hasText
+      THEN substr(body, instr(body, notes.title) + length(notes.title), 1200)
+      ELSE '' END AS textAfterTitle
+  FROM notes
+  JOIN folders ON folders.id = notes.folderId
+  JOIN noteBodies ON noteBodies.noteId = notes.id`;
+
+const FOLDER_SELECT = `
+  SELECT id, name, color, noteCount, noteSortKey, noteSortDir, updatedAt
+  FROM folders`;
+
+export function listWidgetConfigs(database) {
+  return database.executeQuery(
+    'SELECT widgetId, kind, targetId FROM widgetConfigs ORDER BY rowid',
+  );
+}
+
+export function buildWidgetConfigsReplacement(configs) {
+  return [
+    {sql: 'DELETE FROM widgetConfigs'},
+    ...configs.map(({widgetId, kind, targetId}) => ({
+      sql: 'INSERT INTO widgetConfigs (widgetId, kind, targetId) VALUES (?, ?, ?)',
+      parameters: [widgetId, kind, targetId],
+    })),
+  ];
+}
+
+export function listConfiguredFolders(database) {
+  return database.executeQuery(
+    `${FOLDER_SELECT}
+    WHERE id IN (SELECT targetId FROM widgetConfigs WHERE kind = 'folder')
+    ORDER BY id`,
+  );
+}
+
+export function listConfiguredNotes(database) {
+  return database.executeQuery(
+    `${NOTE_SELECT}
+    WHERE notes.id IN (SELECT targetId FROM widgetConfigs WHERE kind = 'note')
+    ORDER BY notes.id`,
+  );
+}
+
+export function listCatalogFolders(database) {
+  return database.executeQuery(
+    `${FOLDER_SELECT} ORDER BY pinned DESC, nameSortKey, sequence`,
+  );
+}
+
+/**
+ * Returns the `limit` most recently edited pinned notes, then the others among
+ * the `limit` most recently edited notes.
+ */
+export function listCatalogNotes(database, limit) {
+  return database.executeQuery(
+    `${NOTE_SELECT}
+    WHERE notes.sequence IN (
+      SELECT * FROM (
+        SELECT sequence FROM notes WHERE pinned = 1
+        ORDER BY updatedAt DESC LIMIT ?
+      )
+      UNION ALL
+      SELECT * FROM (
+        SELECT sequence FROM notes ORDER BY updatedAt DESC LIMIT ?
+      )
+    )
+    ORDER BY notes.pinned DESC, notes.updatedAt DESC, notes.sequence DESC`,
+    [limit, limit],
+  );
+}
