@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import {
   buildAppliedBadgeCountUpdate,
   countDueNotes,
@@ -6,6 +5,7 @@ import {
   listUpcomingDeadlines,
 } from '../database/badge';
 import {getBadgeSetting} from '../database/settings';
+import {toDeadline} from '../utils/deadline';
 import {MAX_PENDING_REQUESTS} from '../utils/notification_plan';
 
 /**
@@ -13,7 +13,7 @@ import {MAX_PENDING_REQUESTS} from '../utils/notification_plan';
  * and `{date, badgeCount}` for each later date on which that count changes.
  */
 export async function getBadgeSchedule(database, now) {
-  const today = dayjs(now).format('YYYY-MM-DD');
+  const today = toDeadline(now);
   const dueNoteCount = await countDueNotes(database, today);
   if (!(await getBadgeSetting(database))) {
     return {dueNoteCount, badgeCount: 0, badgeUpdates: []};

@@ -1,0 +1,98 @@
+import {
+  advanceTo,
+  createReminderHarness,
+  installFakeClock,
+  setLocalTime,
+} from '../support/notifications';
+
+let harness;
+let scheduler;
+
+beforeEach(async () => {
+  installFakeClock('2027-01-10T12:00');
+  harness = await createReminderHarness({mode: 'undetermined'});
+  scheduler = harness.scheduler;
+});
+
+describe('permission', () => {
+  test('is not requested at launch', () => {
+    expect(scheduler.calls).not.toContain('requestPermission');
+    expect(harness.store.permission).toBe('unknown');
+  });
+
+  test('is not requested again once granted', async () => {
+    await harness.store.requestPermission();
+    scheduler.calls = [];
+
+    expect(await harness.store.requestPermission()).toBe(true);
+    expect(scheduler.calls).not.toContain('requestPermission');
+  });
+
+  test('stays denied after a restart', async () => {
+    scheduler.promptAnswer = 'denied';
+    await harness.store.requestPermission();
+
+    await harness.launch();
+
+    expect(harness.store.permission).toBe('denied');
+  });
+
+  test('is denied after it is revoked', async () => {
+    await harness.store.requestPermission();
+    scheduler.mode = 'denied';
+
+    await harness.store.sync('foreground');
+
+    expect(harness.store.permission).toBe('denied');
+  });
+
+  test('is not granted when the scheduler throws', async () => {
+    scheduler.mode = 'throws';
+
+    expect(await harness.store.requestPermission()).toBe(false);
+  });
+});
+
+describe('a press', () => {
+  beforeEach(async () => {
+    await harness.store.requestPermission();
+    await harness.addReminders({fireAt: '2027-01-10T13:00', repeat: 'daily'});
+    scheduler.shouldReportDeliveries = false;
+    await advanceTo(scheduler, '2027-01-10T13:00');
+  });
+
+  test('that is reported twice opens the note once', async () => {
+    const [request] = scheduler.delivered;
+
+    await Promise.all([scheduler.press(request), scheduler.press(request)]);
+
+    expect(harness.openLink.mock.calls).toEqual([['jotfold://note/note']]);
+  });
+
+  test('on the next delivery of the same repeat opens the note again', async () => {
+    const [request] = scheduler.delivered;
+    await scheduler.press(request);
+    setLocalTime('2027-01-11T13:00');
+
+    await scheduler.press(request);
+
+    expect(harness.openLink).toHaveBeenCalledTimes(2);
+  });
+
+  test('on the refill notification opens no note', async () => {
+    await scheduler.press({id: 'refill:1', kind: 'refill'});
+
+    expect(harness.openLink).not.toHaveBeenCalled();
+  });
+});
+
+test('the next sync stores the state that a failed write lost', async () => {
+  await harness.addReminders({fireAt: '2027-01-11T09:00'});
+  harness.database.shouldFailWrites = true;
+  await harness.store.requestPermission();
+  harness.database.shouldFailWrites = false;
+
+  await harness.store.sync('commit');
+
+  expect(await harness.listStates()).toEqual(['scheduled']);
+});
