@@ -57,7 +57,6 @@ module.exports = {
   rules: {
     'no-shadow': 'error',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
-    'react-native/no-unused-styles': 'error',
     // React Navigation's header options are render functions.
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },

@@ -1,0 +1,66 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
+import {contentColumn, GUTTER} from '../../theme';
+import {formatEditedTime} from '../../utils/dates';
+import {formatCount} from '../../utils/pluralize';
+import {useStore} from '../hooks/use_store';
+import Icon from '../icon';
+import Text from '../text';
+
+const TEXT_PROPS = {
+  variant: 'caption',
+  color: 'secondaryText',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.3,
+};
+
+const CharacterCounter = observer(function CharacterCounter({draft}) {
+  return (
+    <Text {...TEXT_PROPS}>
+      {formatCount(draft.characterCount, 'character')}
+    </Text>
+  );
+});
+
+function EditorStatus({draft}) {
+  const {clock} = useStore();
+  return (
+    <View style={styles.status}>
+      {draft.hasSaveFailed ? (
+        <>
+          <Icon icon={CircleAlert} color="danger" size={14} />
+          <Text
+            {...TEXT_PROPS}
+            role="alert"
+            color="danger"
+            weight="semibold"
+            style={styles.state}>
+            Not saved
+          </Text>
+        </>
+      ) : (
+        <Text {...TEXT_PROPS} style={styles.state}>
+          {draft.updatedAt
+            ? formatEditedTime(draft.updatedAt, clock)
+            : 'New note'}
+        </Text>
+      )}
+      <CharacterCounter draft={draft} />
+    </View>
+  );
+}
+
+export default observer(EditorStatus);
+
+const styles = StyleSheet.create({
+  status: {
+    ...contentColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: GUTTER + 4,
+    paddingVertical: 7,
+  },
+  state: {flex: 1},
+});

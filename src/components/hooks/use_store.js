@@ -1,0 +1,12 @@
+import {getEnv} from 'mobx-state-tree';
+import {createContext, useContext} from 'react';
+
+export const StoreContext = createContext(null);
+
+export function useStore() {
+  return useContext(StoreContext);
+}
+
+export function useServices() {
+  return getEnv(useStore());
+}

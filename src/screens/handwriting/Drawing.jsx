@@ -1,0 +1,4 @@
+export default function DrawingScreen() {
+  return null;
+}
+export const DRAWING_SCREEN_OPTIONS = {};
