@@ -1,0 +1,117 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#root {
+  display: flex;
+  position: fixed;
+  inset: 0;
+}
+
+/* Inter stands for the phone's system font. */
+body * {
+  font-family: 'Inter Variable', system-ui, sans-serif !important;
+  font-optical-sizing: auto;
+  -webkit-font-smoothing: antialiased;
+  scrollbar-width: none;
+}
+
+body {
+  letter-spacing: -0.015em;
+}
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+input,
+textarea {
+  outline: none;
+  caret-color: #ff8800;
+  letter-spacing: inherit;
+}
+
+/* safe-area-context measures this element to find the insets. */
+body.framed > div[style*='safe-area-inset'] {
+  padding: 44px 0 24px !important;
+}
+
+/* A phone's navigation bar is shorter than the web one, and has side margins. */
+div:has(> div > div > h1[aria-level='1']:empty),
+div:has(> div > div > [aria-label^='Folder: ']) {
+  margin-inline: 4px;
+}
+
+.toast {
+  position: fixed;
+  z-index: 2000;
+  left: 50%;
+  bottom: 116px;
+  box-sizing: border-box;
+  width: max-content;
+  max-width: calc(100% - 48px);
+  padding: 10px 18px;
+  border-radius: 20px;
+  background: #343d4b;
+  color: #fff;
+  font-size: 15px;
+  line-height: 20px;
+  text-align: center;
+  transform: translateX(-50%);
+  pointer-events: none;
+}
+
+.menu-backdrop {
+  position: fixed;
+  inset: 0;
+  z-index: 1500;
+}
+
+.menu {
+  position: absolute;
+  width: 230px;
+  overflow: hidden;
+  border-radius: 14px;
+  box-shadow: 0 10px 40px #0004;
+}
+
+.menu [role='group'] + [role='group'] {
+  border-top: 6px solid #8883;
+}
+
+.menu button {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  width: 100%;
+  height: 44px;
+  padding: 0 16px;
+  border: 0;
+  background: none;
+  font-size: 17px;
+}
+
+.menu button:hover {
+  background: #8882;
+}
+
+.menu-anchor {
+  display: flex;
+  flex-direction: column;
+}
+
+.date-picker {
+  position: relative;
+}
+
+.date-picker input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+}

@@ -1,0 +1,5 @@
+export default class BrowserClipboard {
+  copyText(text) {
+    return navigator.clipboard.writeText(text);
+  }
+}

@@ -1,0 +1,5 @@
+export default class BrowserFileStorage {
+  static async open() {
+    return new BrowserFileStorage();
+  }
+}

@@ -1,0 +1,16 @@
+import {fileURLToPath} from 'node:url';
+import {createServer} from 'vite';
+
+/** Serves the preview on a free loopback port, as `npm run dev` does. */
+export default async function startServer() {
+  const configUrl = new URL('../../../dev/vite.config.mjs', import.meta.url);
+  const server = await createServer({
+    configFile: fileURLToPath(configUrl),
+    mode: 'development',
+    logLevel: 'warn',
+    server: {port: 0, watch: null},
+  });
+  await server.listen();
+  globalThis.previewServer = server;
+  process.env.PREVIEW_URL = server.resolvedUrls.local[0];
+}
