@@ -49,6 +49,12 @@ export function truncateText(text, limit) {
   return text;
 }
 
+/** Like `truncateText`, and appends an ellipsis when `text` is cut. */
+export function ellipsizeText(text, limit) {
+  const prefix = truncateText(text, limit);
+  return prefix === text ? text : `${prefix.trimEnd()}…`;
+}
+
 /** Returns false when `text` is only whitespace and invisible characters. */
 export function hasVisibleText(text) {
   return VISIBLE_CHARACTER.test(text);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {destroy} from 'mobx-state-tree';
-import {buildFolderInsert, buildNoteInserts} from '../../bench/seed_database';
+import {buildFolderInsert} from '../../bench/seed_database';
+import {buildNoteInsert} from '../../src/database/notes';
 import {prepareDatabase} from '../../src/database/prepare';
 import SearchSession, {
   SEARCH_PAGE_SIZE,
@@ -23,7 +23,7 @@ async function createSession(bodiesByFolder) {
     Object.entries(bodiesByFolder).flatMap(([name, bodies]) => [
       buildFolderInsert({...getCommonColumns(name, 0), name, color: 'blue'}),
       ...bodies.flatMap((body, index) =>
-        buildNoteInserts({
+        buildNoteInsert({
           ...getCommonColumns(`${name}-${index}`, index),
           folderId: name,
           body,
@@ -262,16 +262,15 @@ describe('timing', () => {
     expect(listTitles(session)).toEqual(['Milk']);
   });
 
-  test('a destroyed session runs no pending search', async () => {
-    const {session, database} = await createSession({Work: ['Tea']});
+  test('clearing the query lists recent notes without a delay', async () => {
+    const {session} = await createSession({Work: ['Tea']});
+    await searchFor(session, 'milk');
     jest.useFakeTimers();
-    const executeQuery = jest.spyOn(database, 'executeQuery');
-    session.setQuery('tea');
 
-    destroy(session);
-    await jest.runAllTimersAsync();
+    session.setQuery('');
+    await jest.advanceTimersByTimeAsync(0);
 
-    expect(executeQuery).not.toHaveBeenCalled();
+    expect(listTitles(session)).toEqual(['Tea']);
   });
 });
 

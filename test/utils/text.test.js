@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   BODY_CHARACTER_LIMIT,
   countCharacters,
+  ellipsizeText,
   exceedsCharacterLimit,
   getNoteSnippet,
   getNoteTitle,
@@ -68,6 +69,15 @@ describe('truncateText', () => {
         );
       }),
     );
+  });
+});
+
+describe('ellipsizeText', () => {
+  test.each([
+    ['Trip', 'Trip'],
+    ['Trip to Lisbon', 'Trip…'],
+  ])('shortens %j to %j', (text, expectedText) => {
+    expect(ellipsizeText(text, 5)).toBe(expectedText);
   });
 });
 

@@ -1,3 +1,4 @@
+import debounce from 'lodash.debounce';
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {
   listMatchedNotes,
@@ -8,7 +9,7 @@ import {getMatchExcerpt} from '../../utils/excerpts';
 import {normalizeSearchText} from '../../utils/search';
 import {sanitizeText} from '../../utils/text';
 
-export const SEARCH_DELAY_MS = 250;
+const SEARCH_DELAY_MS = 250;
 export const SEARCH_PAGE_SIZE = 20;
 const RECENT_NOTE_COUNT = 20;
 
@@ -47,7 +48,7 @@ async function loadResult(database, {query, folderId, loadedCount}) {
   return extendResult(database, result, loadedCount);
 }
 
-/** The state of one Search screen. The screen creates and destroys it. */
+/** The state of one Search screen. */
 const SearchSession = types
   .model('SearchSession', {
     query: '',
@@ -55,12 +56,14 @@ const SearchSession = types
     folderId: types.maybeNull(types.string),
   })
   .volatile(() => ({
-    /** The latest result, which stays visible while the next one loads. */
+    /** The latest result, kept while the next one loads. Null after a failure. */
     result: null,
-    isLoading: false,
-    hasFailed: false,
+    isLoading: true,
   }))
   .views(self => ({
+    get hasFailed() {
+      return self.result === null && !self.isLoading;
+    },
     get hasMoreNotes() {
       const {result} = self;
       return (
@@ -71,7 +74,7 @@ const SearchSession = types
   }))
   .actions(self => {
     const {database} = getEnv(self);
-    let searchTimer = null;
+    const scheduleSearch = debounce(() => self.runSearch(), SEARCH_DELAY_MS);
     let latestRequest = null;
 
     const applyRequest = flow(function* (request) {
@@ -80,13 +83,12 @@ const SearchSession = types
       const result = yield request.catch(() => null);
       if (request === latestRequest) {
         self.result = result;
-        self.hasFailed = result === null;
         self.isLoading = false;
       }
     });
 
     function loadNotes(loadedCount) {
-      clearTimeout(searchTimer);
+      scheduleSearch.cancel();
       const query = sanitizeText(self.query).trim();
       return applyRequest(
         loadResult(database, {query, folderId: self.folderId, loadedCount}),
@@ -112,23 +114,15 @@ const SearchSession = types
 
       setQuery(query) {
         self.query = query;
-        clearTimeout(searchTimer);
-        searchTimer = setTimeout(self.runSearch, SEARCH_DELAY_MS);
-      },
-
-      clearQuery() {
-        self.query = '';
-        return self.runSearch();
+        scheduleSearch();
+        if (query === '') {
+          scheduleSearch.flush();
+        }
       },
 
       setFolderId(folderId) {
         self.folderId = folderId;
         return self.runSearch();
-      },
-
-      beforeDestroy() {
-        clearTimeout(searchTimer);
-        latestRequest = null;
       },
     };
   });
