@@ -14,4 +14,8 @@ export default class BrowserShareSheet {
     const file = new Blob([text], {type: 'text/plain'});
     downloadFile(fileName, URL.createObjectURL(file));
   }
+
+  async shareImages(uris) {
+    uris.forEach((uri, index) => downloadFile(`photo-${index + 1}`, uri));
+  }
 }

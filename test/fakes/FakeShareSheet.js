@@ -9,4 +9,8 @@ export default class FakeShareSheet {
   async shareTextFile(fileName, text) {
     this.shares.push({fileName, text});
   }
+
+  async shareImages(imageUris) {
+    this.shares.push({imageUris});
+  }
 }

@@ -1,0 +1,91 @@
+import {observer} from 'mobx-react-lite';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {THEMES} from '../../theme';
+import {VIEWER_COLORS} from '../../theme/photos';
+import Checkmark from '../checkmark';
+import HeaderButton from '../header/header_button';
+import {useBackHandler} from '../hooks/use_back_handler';
+import Touchable from '../touchable';
+import PhotoActionBar from './photo_action_bar';
+import PhotoThumbnail from './photo_thumbnail';
+import ViewerHeader from './viewer_header';
+
+const MIN_COLUMN_COUNT = 3;
+const TABLET_TILE_SIZE = 160;
+const TILE_GAP = 2;
+
+function useTileSize() {
+  const {width} = useWindowDimensions();
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor(width / TABLET_TILE_SIZE),
+  );
+  // Reduced slightly, so that rounding cannot wrap the last column.
+  return (width + TILE_GAP) / columnCount - TILE_GAP - 0.01;
+}
+
+/** The viewer's select mode. `onDone` leaves it. */
+function PhotoGrid({photos, selection, onDone}) {
+  const tileSize = useTileSize();
+  const {rows} = photos;
+  const allIds = rows.map(photo => photo.id);
+  const selectedIds = allIds.filter(id => selection.ids.has(id));
+  const isAllSelected = selectedIds.length === allIds.length;
+  useBackHandler(true, onDone);
+
+  return (
+    <>
+      <ViewerHeader
+        title={`${selectedIds.length} selected`}
+        left={
+          <HeaderButton
+            title={isAllSelected ? 'Deselect all' : 'Select all'}
+            onPress={() => selection.setIds(isAllSelected ? [] : allIds)}
+          />
+        }
+        right={<HeaderButton title="Done" isBold onPress={() => onDone()} />}
+      />
+      <ScrollView indicatorStyle="white" contentContainerStyle={styles.tiles}>
+        {rows.map((photo, index) => {
+          const isSelected = selection.ids.has(photo.id);
+          return (
+            <Touchable
+              key={photo.id}
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={`Photo ${index + 1}`}
+              onPress={() => selection.toggleId(photo.id)}
+              style={{width: tileSize}}>
+              <PhotoThumbnail photo={photo} />
+              {isSelected && <View style={styles.selectedOverlay} />}
+              <Checkmark isChecked={isSelected} style={styles.checkmark} />
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <PhotoActionBar
+        photos={photos}
+        photoIds={selectedIds}
+        onDeleted={onDone}
+      />
+    </>
+  );
+}
+
+export default observer(PhotoGrid);
+
+const styles = StyleSheet.create({
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP},
+  selectedOverlay: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: VIEWER_COLORS.selectedOverlay,
+  },
+  checkmark: {
+    position: 'absolute',
+    right: 8,
+    bottom: 8,
+    borderColor: THEMES.dark.colors.onSolid,
+    backgroundColor: VIEWER_COLORS.checkmarkFill,
+  },
+});

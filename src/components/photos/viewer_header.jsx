@@ -1,0 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {VIEWER_COLORS} from '../../theme/photos';
+import {HEADER_MAX_FONT_SCALE} from '../header/header_button';
+import Text from '../text';
+
+/**
+ * The viewer's top bar. The native navigation bar follows the app's theme and
+ * cannot fade with a gesture.
+ */
+export default function ViewerHeader({title, left, right}) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, {paddingTop: insets.top}]}>
+      <View style={styles.row}>
+        <View style={styles.left}>{left}</View>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          style={styles.title}>
+          {title}
+        </Text>
+        <View style={styles.right}>{right}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {backgroundColor: VIEWER_COLORS.bar},
+  row: {
+    height: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+  },
+  left: {flex: 1, flexDirection: 'row'},
+  right: {flex: 1, flexDirection: 'row', justifyContent: 'flex-end'},
+  title: {fontVariant: ['tabular-nums']},
+});
