@@ -1,4 +1,7 @@
+import {buildInsert} from './sql';
+
 // The title is the body's first visible text, so instr() finds where it ends.
+// 1,200 code points cover an excerpt without loading a long body into JavaScript.
 const NOTE_SELECT = `
   SELECT notes.id, notes.title, notes.color, notes.deadline, notes.updatedAt,
     folders.name AS folderName,
@@ -9,9 +12,15 @@ const NOTE_SELECT = `
   JOIN folders ON folders.id = notes.folderId
   JOIN noteBodies ON noteBodies.noteId = notes.id`;
 
-const FOLDER_SELECT = `
+async function selectFolders(database, clauses) {
+  const rows = await database.executeQuery(`
   SELECT id, name, color, noteCount, noteSortKey, noteSortDir, updatedAt
-  FROM folders`;
+  FROM folders ${clauses}`);
+  return rows.map(({noteSortKey, noteSortDir, ...row}) => ({
+    ...row,
+    noteSort: {key: noteSortKey, dir: noteSortDir},
+  }));
+}
 
 export function listWidgetConfigs(database) {
   return database.executeQuery(
@@ -22,17 +31,12 @@ export function listWidgetConfigs(database) {
 export function buildWidgetConfigsReplacement(configs) {
   return [
     {sql: 'DELETE FROM widgetConfigs'},
-    ...configs.map(({widgetId, kind, targetId}) => ({
-      sql: 'INSERT INTO widgetConfigs (widgetId, kind, targetId) VALUES (?, ?, ?)',
-      parameters: [widgetId, kind, targetId],
-    })),
+    ...configs.map(config => buildInsert('widgetConfigs', config)),
   ];
 }
 
 export function listConfiguredFolders(database) {
-  return database.executeQuery(
-    `${FOLDER_SELECT}
-    WHERE id IN (SELECT targetId FROM widgetConfigs WHERE kind = 'folder')
+  return selectFolders(database, `WHERE id IN (SELECT targetId FROM widgetConfigs WHERE kind = 'folder')
     ORDER BY id`,
   );
 }
@@ -46,8 +50,7 @@ export function listConfiguredNotes(database) {
 }
 
 export function listCatalogFolders(database) {
-  return database.executeQuery(
-    `${FOLDER_SELECT} ORDER BY pinned DESC, nameSortKey, sequence`,
+  return selectFolders(database, `ORDER BY pinned DESC, nameSortKey, sequence`,
   );
 }
 

@@ -1,4 +1,4 @@
-import {listNotePage} from '../database/note_lists';
+import {listFirstNotes} from '../database/note_lists';
 import {
   buildWidgetConfigsReplacement,
   listCatalogFolders,
@@ -21,12 +21,8 @@ export const CATALOG_NOTE_LIMIT = 500;
 async function createSnapshots(database, folders, notes) {
   const snapshots = [];
   for (const folder of folders) {
-    const {rows} = await listNotePage(database, {
-      folderId: folder.id,
-      sort: {key: folder.noteSortKey, dir: folder.noteSortDir},
-      limit: LINE_LIMIT,
-    });
-    snapshots.push(createFolderSnapshot(folder, rows));
+    const firstNotes = await listFirstNotes(database, folder, LINE_LIMIT);
+    snapshots.push(createFolderSnapshot(folder, firstNotes));
   }
   const now = Date.now();
   return [...snapshots, ...notes.map(note => createNoteSnapshot(note, now))];

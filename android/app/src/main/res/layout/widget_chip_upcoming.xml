@@ -3,5 +3,5 @@
     android:id="@+id/chip"
     style="@style/WidgetChip"
     android:backgroundTint="@color/fill"
-    android:drawableTint="@color/secondary_text"
-    android:textColor="@color/secondary_text" />
+    android:drawableTint="@color/text"
+    android:textColor="@color/text" />
