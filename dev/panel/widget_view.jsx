@@ -12,8 +12,10 @@ const THEME_VARIABLES = Object.fromEntries(
 );
 
 const ICON_PATHS = {
-  calendar: 'M5 4h14a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V6a2 2 0 0 1 2-2zM3 10h18M8 2v4M16 2v4',
-  folder: 'M4 4h4.5L11 7h9a2 2 0 0 1 2 2v9a2 2 0 0 1-2 2H4a2 2 0 0 1-2-2V6a2 2 0 0 1 2-2z',
+  calendar:
+    'M5 4h14a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V6a2 2 0 0 1 2-2zM3 10h18M8 2v4M16 2v4',
+  folder:
+    'M4 4h4.5L11 7h9a2 2 0 0 1 2 2v9a2 2 0 0 1-2 2H4a2 2 0 0 1-2-2V6a2 2 0 0 1 2-2z',
   plus: 'M12 5v14M5 12h14',
 };
 
@@ -51,7 +53,9 @@ function FolderContent({snapshot, size}) {
         <strong>{snapshot.title}</strong>
         <span>{formatNumber(snapshot.noteCount)}</span>
         {hasLinks && (
-          <a href={snapshot.newNoteLink} aria-label={`New note in ${snapshot.title}`}>
+          <a
+            href={snapshot.newNoteLink}
+            aria-label={`New note in ${snapshot.title}`}>
             <Icon name="plus" size={18} />
           </a>
         )}
@@ -103,7 +107,9 @@ export default function WidgetView({label, size, snapshot, onOpenLink}) {
       className="widget"
       style={{...THEME_VARIABLES, ...getColorVariables(snapshot?.colors)}}
       onClick={handleClick}>
-      {snapshot?.kind === 'folder' && <FolderContent snapshot={snapshot} size={size} />}
+      {snapshot?.kind === 'folder' && (
+        <FolderContent snapshot={snapshot} size={size} />
+      )}
       {snapshot?.kind === 'note' && <NoteContent snapshot={snapshot} />}
       {!snapshot && (
         <p className="widget-no-target">

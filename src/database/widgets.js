@@ -36,7 +36,9 @@ export function buildWidgetConfigsReplacement(configs) {
 }
 
 export function listConfiguredFolders(database) {
-  return selectFolders(database, `WHERE id IN (SELECT targetId FROM widgetConfigs WHERE kind = 'folder')
+  return selectFolders(
+    database,
+    `WHERE id IN (SELECT targetId FROM widgetConfigs WHERE kind = 'folder')
     ORDER BY id`,
   );
 }
@@ -50,8 +52,7 @@ export function listConfiguredNotes(database) {
 }
 
 export function listCatalogFolders(database) {
-  return selectFolders(database, `ORDER BY pinned DESC, nameSortKey, sequence`,
-  );
+  return selectFolders(database, `ORDER BY pinned DESC, nameSortKey, sequence`);
 }
 
 /**

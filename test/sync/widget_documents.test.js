@@ -28,7 +28,9 @@ function addNewerNotes({database, folderId}) {
 }
 
 function listCatalogTitles({widgetBridge}) {
-  return widgetBridge.parseDocument('catalog').snapshots.map(({title}) => title);
+  return widgetBridge
+    .parseDocument('catalog')
+    .snapshots.map(({title}) => title);
 }
 
 describe('the catalog', () => {
@@ -56,7 +58,10 @@ describe('the catalog', () => {
 
     await app.store.handleBackground();
 
-    expect(listCatalogTitles(app)).toEqual(['Work', ...Array(500).fill('Newer')]);
+    expect(listCatalogTitles(app)).toEqual([
+      'Work',
+      ...Array(500).fill('Newer'),
+    ]);
   });
 
   test('pinning an older note lists it first', async () => {

@@ -46,7 +46,11 @@ describe('a note widget', () => {
     ['omits blank lines', '\n\n Title\n\n one \n\ntwo', ['one', 'two']],
     ['has six lines at most', 'T\n1\n2\n3\n4\n5\n6\n7', [...'123456']],
     ['is empty for a title alone', 'Title', []],
-    ['continues a first line that the title cuts', `${'👋'.repeat(60)}!`, ['!']],
+    [
+      'continues a first line that the title cuts',
+      `${'👋'.repeat(60)}!`,
+      ['!'],
+    ],
     ['follows long leading whitespace', `${' '.repeat(5000)}T\none`, ['one']],
     ['keeps markup as text', 'T\n"a" <b> %s \\n', ['"a" <b> %s \\n']],
     ['ends with … when cut', `T\n${'a'.repeat(9000)}`, [`${'a'.repeat(600)}…`]],
@@ -89,7 +93,10 @@ describe('a note widget', () => {
   test('its subtitle follows a move to another folder', async () => {
     const app = await startWithNoteWidget();
 
-    await app.store.notes.moveNotes([app.noteId], await addFolder(app.store, 'Home'));
+    await app.store.notes.moveNotes(
+      [app.noteId],
+      await addFolder(app.store, 'Home'),
+    );
 
     expect((await getWidgetSnapshot(app)).subtitle).toBe('Home');
   });
@@ -124,7 +131,9 @@ describe('a folder widget', () => {
 
     const {lines, lineLinks} = await getWidgetSnapshot(app);
 
-    expect(lineLinks[lines.indexOf('Apples')]).toBe(`jotfold://note/${app.noteId}`);
+    expect(lineLinks[lines.indexOf('Apples')]).toBe(
+      `jotfold://note/${app.noteId}`,
+    );
   });
 
   test('it follows an edit', async () => {
@@ -155,7 +164,10 @@ describe('a folder widget', () => {
   test('it follows a move out of the folder', async () => {
     const app = await startWithFolderWidget();
 
-    await app.store.notes.moveNotes([app.noteId], await addFolder(app.store, 'Home'));
+    await app.store.notes.moveNotes(
+      [app.noteId],
+      await addFolder(app.store, 'Home'),
+    );
 
     expect((await getWidgetSnapshot(app)).lines).toEqual(['Bread']);
   });
@@ -171,7 +183,10 @@ describe('a folder widget', () => {
   test('it follows the folder’s name and color', async () => {
     const app = await startWithFolderWidget();
 
-    await app.store.folders.editFolder(app.folderId, {name: 'Food', color: 'red'});
+    await app.store.folders.editFolder(app.folderId, {
+      name: 'Food',
+      color: 'red',
+    });
 
     expect(await getWidgetSnapshot(app)).toMatchObject({
       title: 'Food',

@@ -2,9 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {GUTTER} from '../../theme';
 import Text from '../text';
 
+/** Focusable, so that a hardware keyboard can scroll through the steps. */
 export default function HelpStep({number, title, text, Illustration}) {
   return (
-    <View accessible style={styles.step}>
+    <View accessible tabIndex={0} style={styles.step}>
       <Illustration />
       <View style={styles.text}>
         <Text variant="headline">

@@ -37,7 +37,11 @@ function FolderWidget() {
     <View style={[styles.widget, styles.folder]}>
       <View style={styles.folderHeader}>
         <FolderSwatch color="blue" size={24} />
-        <Text variant="subhead" weight="semibold" style={styles.folderName} numberOfLines={1}>
+        <Text
+          variant="subhead"
+          weight="semibold"
+          style={styles.folderName}
+          numberOfLines={1}>
           Work
         </Text>
         <Text variant="caption" color="secondaryText">

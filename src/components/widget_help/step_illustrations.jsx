@@ -22,7 +22,12 @@ function Square({x, y, size, fill}) {
 function TextLines({path}) {
   const {colors} = useTheme();
   return (
-    <Path d={path} stroke={colors.secondaryText} strokeWidth={3} opacity={0.5} />
+    <Path
+      d={path}
+      stroke={colors.secondaryText}
+      strokeWidth={3}
+      opacity={0.5}
+    />
   );
 }
 
@@ -45,7 +50,14 @@ export function GalleryIllustration() {
   const {colors} = useTheme();
   return (
     <Tile>
-      <Rect x={8} y={11} width={56} height={17} rx={8.5} fill={colors.surface} />
+      <Rect
+        x={8}
+        y={11}
+        width={56}
+        height={17}
+        rx={8.5}
+        fill={colors.surface}
+      />
       <G fill="none" stroke={colors.secondaryText} strokeWidth={1.5}>
         <Circle cx={17} cy={19} r={3} />
         <Path d="M19.5 21.5l2 2" />
