@@ -26,7 +26,7 @@ export async function createServices() {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
-    reminderScheduler: new BrowserReminderScheduler(),
+    reminderScheduler: new BrowserReminderScheduler(toast),
     shareSheet: new BrowserShareSheet(),
     toast,
     widgetBridge: new BrowserWidgetBridge(),

@@ -1,3 +1,5 @@
+import {buildDelete, buildInsert, buildUpdate} from './sql';
+
 export function listNoteReminders(database, noteId) {
   return database.executeQuery(
     'SELECT id, fireAt, repeat, state FROM reminders WHERE noteId = ? ORDER BY rowid',
@@ -18,20 +20,19 @@ export function listActiveReminders(database) {
 }
 
 export function buildReminderInsert({id, noteId, fireAt, repeat}) {
-  return {
-    sql: `INSERT INTO reminders (id, noteId, fireAt, repeat, state)
-          VALUES (?, ?, ?, ?, 'scheduled')`,
-    parameters: [id, noteId, fireAt, repeat],
-  };
+  return buildInsert('reminders', {
+    id,
+    noteId,
+    fireAt,
+    repeat,
+    state: 'scheduled',
+  });
 }
 
 export function buildReminderStateUpdate({id, state, osNotificationId}) {
-  return {
-    sql: 'UPDATE reminders SET state = ?, osNotificationId = ? WHERE id = ?',
-    parameters: [state, osNotificationId, id],
-  };
+  return buildUpdate('reminders', [id], {state, osNotificationId});
 }
 
 export function buildReminderDelete(reminderId) {
-  return {sql: 'DELETE FROM reminders WHERE id = ?', parameters: [reminderId]};
+  return buildDelete('reminders', [reminderId]);
 }

@@ -134,21 +134,6 @@ const ReminderStore = types
         return isGranted;
       }),
 
-      /**
-       * Adds `{fireAt, repeat}` to `noteReminders`, after the permission prompt
-       * if one is needed. Resolves with an error message, or null on success.
-       */
-      addReminder: flow(function* (noteReminders, reminder) {
-        const inputError = noteReminders.getError(reminder);
-        if (inputError) {
-          return inputError;
-        }
-        yield self.requestPermission();
-        const saveError = yield noteReminders.add(reminder);
-        yield self.sync('commit');
-        return saveError;
-      }),
-
       openNotificationSettings() {
         return reminderScheduler.openNotificationSettings();
       },

@@ -12,26 +12,26 @@ export function getReminderError(reminder, reminderCount, now) {
     return `A note can have up to ${MAX_REMINDERS_PER_NOTE} reminders. Delete one to add another.`;
   }
   if (getNextOccurrence(reminder, now) === null) {
-    return 'That time has passed. Choose a later time, or make it repeat.';
+    return 'That time has passed. Pick a later one, or a repeat.';
   }
   return null;
 }
 
-/** Returns the `{label, date}` shortcuts that are still later than `now`. */
+/** Returns the `{title, date}` shortcuts that are still later than `now`. */
 export function getQuickChoices(now, deadline) {
   const today = dayjs(now).startOf('day');
   const choices = [
-    {label: 'In an hour', time: dayjs(now).add(1, 'hour')},
-    {label: 'This evening', time: today.hour(EVENING_HOUR)},
-    {label: 'Tomorrow morning', time: today.add(1, 'day').hour(MORNING_HOUR)},
+    {title: 'In an hour', time: dayjs(now).add(1, 'hour')},
+    {title: 'This evening', time: today.hour(EVENING_HOUR)},
+    {title: 'Tomorrow', time: today.add(1, 'day').hour(MORNING_HOUR)},
   ];
   if (deadline) {
     choices.push({
-      label: 'Deadline morning',
+      title: 'Deadline',
       time: dayjs(deadline).hour(MORNING_HOUR),
     });
   }
   return choices
     .filter(({time}) => time.isAfter(now))
-    .map(({label, time}) => ({label, date: time.toDate()}));
+    .map(({title, time}) => ({title, date: time.toDate()}));
 }

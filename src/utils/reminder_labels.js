@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import {formatDate, formatDateTime, formatTime} from './dates';
+import {getNextOccurrence, getOccurrence} from './recurrence';
 
 export const REPEAT_LABELS = {
   none: 'Once',
@@ -35,4 +36,12 @@ export function getReminderSummary({repeat, date}, clock) {
     yearly: `${formatDate(date, date)} `,
   }[repeat];
   return `${REPEAT_LABELS[repeat]}, ${day}${formatTime(date, clock.is24Hour)}`;
+}
+
+/** Returns "Starts Mon 11 Jan, 09:00" for a repeat whose `fireAt` has passed, or null. */
+export function getStartHint(reminder, now, clock) {
+  if (reminder.repeat === 'none' || getOccurrence(reminder, 0) > now) {
+    return null;
+  }
+  return `Starts ${formatOccurrence(getNextOccurrence(reminder, now), clock)}`;
 }

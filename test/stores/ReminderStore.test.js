@@ -1,3 +1,6 @@
+import {reaction} from 'mobx';
+import {getEnv} from 'mobx-state-tree';
+import {createRootStore} from '../../src/stores/RootStore';
 import {
   advanceTo,
   createReminderHarness,
@@ -54,7 +57,24 @@ describe('permission', () => {
 });
 
 describe('a press', () => {
+  let openedLinks;
+
+  // Takes each pending link, as the navigator does.
+  function collectLinks(rootStore) {
+    reaction(
+      () => rootStore.pendingLink,
+      link => {
+        if (link) {
+          openedLinks.push(link);
+          rootStore.clearPendingLink();
+        }
+      },
+    );
+  }
+
   beforeEach(async () => {
+    openedLinks = [];
+    collectLinks(harness.rootStore);
     await harness.store.requestPermission();
     await harness.addReminders({fireAt: '2027-01-10T13:00', repeat: 'daily'});
     scheduler.shouldReportDeliveries = false;
@@ -66,7 +86,15 @@ describe('a press', () => {
 
     await Promise.all([scheduler.press(request), scheduler.press(request)]);
 
-    expect(harness.openLink.mock.calls).toEqual([['jotfold://note/note']]);
+    expect(openedLinks).toEqual(['jotfold://note/note']);
+  });
+
+  test('that starts the app opens the note', async () => {
+    const rootStore = createRootStore(getEnv(harness.rootStore));
+
+    await scheduler.press(scheduler.delivered[0]);
+
+    expect(rootStore.pendingLink).toBe('jotfold://note/note');
   });
 
   test('on the next delivery of the same repeat opens the note again', async () => {
@@ -76,13 +104,13 @@ describe('a press', () => {
 
     await scheduler.press(request);
 
-    expect(harness.openLink).toHaveBeenCalledTimes(2);
+    expect(openedLinks).toHaveLength(2);
   });
 
   test('on the refill notification opens no note', async () => {
     await scheduler.press({id: 'refill:1', kind: 'refill'});
 
-    expect(harness.openLink).not.toHaveBeenCalled();
+    expect(openedLinks).toEqual([]);
   });
 });
 

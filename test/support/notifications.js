@@ -1,10 +1,9 @@
-import {types} from 'mobx-state-tree';
-import {prepareDatabase} from '../../src/database/prepare';
+import {buildNoteInsert} from '../../src/database/notes';
 import {buildReminderInsert} from '../../src/database/reminders';
-import ReminderStore from '../../src/stores/ReminderStore';
+import {getTimestamp} from '../../src/utils/dates';
 import {formatFireAt} from '../../src/utils/recurrence';
-import FakeDatabase from '../fakes/FakeDatabase';
 import FakeReminderScheduler from '../fakes/FakeReminderScheduler';
+import {addFolder, startStore} from './store';
 
 export function installFakeClock(localTime) {
   // MobX State Tree settles each flow in a microtask.
@@ -36,53 +35,29 @@ export function getDeliveryTimes(scheduler) {
   return scheduler.delivered.map(({deliveredAt}) => formatFireAt(deliveredAt));
 }
 
-function buildNoteInsert({id, title = 'Title', deadline = null, badgeEnabled}) {
-  return {
-    sql: `INSERT INTO notes (id, folderId, title, titleSortKey, snippet,
-            characterCount, hasText, deadline, badgeEnabled, manualOrder,
-            createdAt, updatedAt)
-          VALUES (?, 'folder', ?, '', 'Snippet', 0, 1, ?, ?, 0, '', '')`,
-    parameters: [id, title, deadline, badgeEnabled ? 1 : 0],
-  };
-}
-
 /**
- * A ReminderStore without the rest of the app, on a database with the note
- * 'note'. `launch()` starts a new store on the same services, like a restart.
+ * A launched store with the note 'note', and shortcuts that commit rows and
+ * await their sync. `launch()` starts a new store on the same services.
  */
 export async function createReminderHarness({platform, mode = 'granted'} = {}) {
-  const database = await FakeDatabase.open();
-  await prepareDatabase(database);
-  await database.executeBatch([
-    {
-      sql: `INSERT INTO folders (id, name, nameSortKey, color, manualOrder, createdAt, updatedAt)
-            VALUES ('folder', 'Work', '', 'blue', 0, '', '')`,
-    },
-    buildNoteInsert({id: 'note'}),
-  ]);
   const scheduler = new FakeReminderScheduler({platform});
   scheduler.mode = mode;
-  const storedItems = new Map();
-  const preferences = {
-    getItem: async key => storedItems.get(key) ?? null,
-    setItem: async (key, value) => storedItems.set(key, value),
-  };
-  const openLink = jest.fn();
-  const Root = types
-    .model({reminders: types.optional(ReminderStore, {})})
-    .actions(() => ({start: async () => true, openLink}));
+  const {store, services} = await startStore({reminderScheduler: scheduler});
+  const {database} = services;
+  const folderId = await addFolder(store);
   let reminderCount = 0;
 
   const harness = {
     database,
     scheduler,
-    openLink,
+    rootStore: store,
+
+    get store() {
+      return harness.rootStore.reminders;
+    },
 
     async launch() {
-      const services = {database, preferences, reminderScheduler: scheduler};
-      harness.store = Root.create({}, services).reminders;
-      harness.store.subscribeToEvents();
-      await harness.store.sync('launch');
+      harness.rootStore = (await startStore(services)).store;
     },
 
     async commit(...statements) {
@@ -91,7 +66,19 @@ export async function createReminderHarness({platform, mode = 'granted'} = {}) {
     },
 
     addNotes(...notes) {
-      return harness.commit(...notes.map(buildNoteInsert));
+      const timestamp = getTimestamp();
+      return harness.commit(
+        ...notes.flatMap(note =>
+          buildNoteInsert({
+            body: 'Title\nSnippet',
+            folderId,
+            manualOrder: 0,
+            createdAt: timestamp,
+            updatedAt: timestamp,
+            ...note,
+          }),
+        ),
+      );
     },
 
     /** The reminders' ids are 'r1', 'r2' and so on. */
@@ -116,6 +103,6 @@ export async function createReminderHarness({platform, mode = 'granted'} = {}) {
       return rows.map(({state}) => state);
     },
   };
-  await harness.launch();
+  await harness.addNotes({id: 'note'});
   return harness;
 }

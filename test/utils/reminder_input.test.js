@@ -8,7 +8,7 @@ const NOON = new Date('2027-01-10T12:00');
 
 function describeChoices(now, deadline) {
   return getQuickChoices(now, deadline).map(
-    ({label, date}) => `${label} ${formatFireAt(date)}`,
+    ({title, date}) => `${title} ${formatFireAt(date)}`,
   );
 }
 
@@ -35,14 +35,14 @@ test('the quick choices include the morning of the deadline', () => {
   expect(describeChoices(NOON, '2027-01-15')).toEqual([
     'In an hour 2027-01-10T13:00',
     'This evening 2027-01-10T18:00',
-    'Tomorrow morning 2027-01-11T09:00',
-    'Deadline morning 2027-01-15T09:00',
+    'Tomorrow 2027-01-11T09:00',
+    'Deadline 2027-01-15T09:00',
   ]);
 });
 
 test('quick choices that have passed are left out', () => {
   expect(describeChoices(new Date('2027-01-10T23:30'), '2027-01-10')).toEqual([
     'In an hour 2027-01-11T00:30',
-    'Tomorrow morning 2027-01-11T09:00',
+    'Tomorrow 2027-01-11T09:00',
   ]);
 });

@@ -38,48 +38,55 @@ const NoteReminders = types
           Math.abs(first.date - now) - Math.abs(second.date - now),
       );
     },
-
-    getError(reminder) {
-      return getReminderError(reminder, self.count, Date.now());
-    },
   }))
-  .actions(self => ({
-    load: flow(function* () {
-      self.rows = yield listNoteReminders(
-        getEnv(self).database,
-        getRoot(self).id,
-      );
-    }),
+  .actions(self => {
+    const {database, rootStore, toast} = getEnv(self);
 
-    /** Resolves with an error message, or null once the reminder is stored. */
-    add: flow(function* ({fireAt, repeat}) {
-      const inputError = self.getError({fireAt, repeat});
-      if (inputError) {
-        return inputError;
-      }
-      const draft = getRoot(self);
-      const reminder = {id: createId(), noteId: draft.id, fireAt, repeat};
-      try {
-        yield draft.commitChange(() => [buildReminderInsert(reminder)]);
-        yield self.load();
-      } catch {
-        return 'The reminder couldn’t be saved. Try again.';
-      }
-      return null;
-    }),
+    function getInputError(reminder) {
+      return getReminderError(reminder, self.count, Date.now());
+    }
 
-    /** Resolves with an error message, or null once the reminder is deleted. */
-    remove: flow(function* (reminderId) {
-      try {
-        yield getRoot(self).commitChange(() => [
-          buildReminderDelete(reminderId),
-        ]);
-        yield self.load();
-      } catch {
-        return 'The reminder couldn’t be deleted. Try again.';
-      }
-      return null;
-    }),
-  }));
+    return {
+      load: flow(function* () {
+        self.rows = yield listNoteReminders(database, getRoot(self).id);
+      }),
+
+      /**
+       * Requests permission if needed and stores the reminder, also after a
+       * denial. Resolves with an error message, or null on success.
+       */
+      add: flow(function* ({fireAt, repeat}) {
+        const draft = getRoot(self);
+        const reminder = {id: createId(), noteId: draft.id, fireAt, repeat};
+        if (getInputError(reminder) === null) {
+          yield rootStore.reminders.requestPermission();
+        }
+        // The time can pass while the permission prompt is open.
+        const inputError = getInputError(reminder);
+        if (inputError) {
+          return inputError;
+        }
+        try {
+          yield draft.commitChange(() => [buildReminderInsert(reminder)]);
+          yield rootStore.reminders.sync('commit');
+          yield self.load();
+        } catch {
+          return 'Couldn’t save the reminder. Try again.';
+        }
+        return null;
+      }),
+
+      remove: flow(function* (reminderId) {
+        try {
+          yield getRoot(self).commitChange(() => [
+            buildReminderDelete(reminderId),
+          ]);
+          yield self.load();
+        } catch {
+          toast.show('Couldn’t delete the reminder');
+        }
+      }),
+    };
+  });
 
 export default NoteReminders;
