@@ -154,10 +154,9 @@
 
 .widget-note {
   display: grid;
-  grid-template: 'title chip' auto 'excerpt excerpt' minmax(0, 1fr) / minmax(
-      0,
-      1fr
-    ) auto;
+  grid-template:
+    'title chip' auto 'excerpt excerpt' minmax(0, 1fr) / minmax(0, 1fr)
+    auto;
   gap: 4px 8px;
   padding: 16px 16px 14px;
   background: var(--tint);
@@ -178,7 +177,7 @@
   line-height: 22px;
 }
 
-.small .widget-note strong {
+.small .widget strong {
   font-size: 15px;
   line-height: 19px;
 }
@@ -202,7 +201,7 @@
   gap: 4px;
   padding: 0 8px;
   border-radius: 8px;
-  background: var(--fill);
+  background: color-mix(in srgb, var(--text) 8%, transparent);
   font-size: 12px;
   font-weight: 600;
   line-height: 22px;

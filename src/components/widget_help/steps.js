@@ -14,7 +14,7 @@ export const STEPS_BY_PLATFORM = {
     },
     {
       title: 'Find Jotfold',
-      text: 'Tap Edit, then Add Widget (or tap +), and search for Jotfold.',
+      text: 'Tap +, or Edit and then Add Widget. Search for Jotfold.',
       Illustration: GalleryIllustration,
     },
     {

@@ -33,8 +33,8 @@ export default function WidgetHelpScreen() {
             Looking for an older note?
           </Text>
           <Text variant="subhead">
-            A widget lists your folders and recent notes. Pin an older note and
-            it appears there too.
+            You can choose any folder or recent note. Pin an older note to make
+            it available too.
           </Text>
         </View>
       </Card>

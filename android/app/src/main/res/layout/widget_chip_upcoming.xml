@@ -2,6 +2,6 @@
 <TextView xmlns:android="http://schemas.android.com/apk/res/android"
     android:id="@+id/chip"
     style="@style/WidgetChip"
-    android:backgroundTint="@color/fill"
+    android:backgroundTint="@color/translucent_fill"
     android:drawableTint="@color/text"
     android:textColor="@color/text" />
