@@ -109,7 +109,7 @@ test('Retry repeats a failed search', async () => {
   const page = await openApp({hasSampleNotes: true});
   await setSearchBehavior(page, 'failing');
   await searchFor(page, 'cafe');
-  await getText(page, 'Couldn’t search your notes').waitFor();
+  await getText(page, 'Couldn’t search').waitFor();
   await setSearchBehavior(page, 'normal');
 
   await pressButton(page, 'Retry');

@@ -6,7 +6,7 @@ import Text from '../text';
 // A search that ends sooner shows no indicator, which would only flicker.
 const APPEARANCE_DELAY_MS = 300;
 
-/** Floats over the previous result while a slow search runs. */
+/** Dims the previous result while a slow search runs. */
 export default function LoadingIndicator() {
   const styles = useStyles();
   const {colors} = useTheme();
@@ -20,6 +20,7 @@ export default function LoadingIndicator() {
   return (
     isVisible && (
       <View style={styles.overlay}>
+        <View style={styles.scrim} />
         <View style={styles.pill}>
           <ActivityIndicator aria-hidden color={colors.accentText} />
           <Text variant="subhead" weight="medium">
@@ -34,11 +35,16 @@ export default function LoadingIndicator() {
 const useStyles = createStyles(({colors}) => ({
   overlay: {
     position: 'absolute',
-    top: 12,
-    left: 0,
-    right: 0,
+    inset: 0,
     alignItems: 'center',
+    justifyContent: 'center',
     pointerEvents: 'none',
+  },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.background,
+    opacity: 0.75,
   },
   pill: {
     flexDirection: 'row',

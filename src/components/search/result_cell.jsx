@@ -15,11 +15,7 @@ function Excerpt({before, match, after, variant}) {
   return (
     <>
       {before}
-      <Text
-        testID="highlight"
-        variant={variant}
-        weight="semibold"
-        style={styles.highlight}>
+      <Text testID="highlight" variant={variant} style={styles.highlight}>
         {match}
       </Text>
       {after}

@@ -17,12 +17,16 @@ const getItemKey = ({type, note}) => `${type} ${note.id}`;
 const getItemType = ({type}) => type;
 
 /** Returns an item for each note and, among matches, one before each folder. */
-function getItems({kind, notes, matchCounts}) {
+function getItems({kind, folderId, notes, matchCounts}) {
   if (kind === 'recent') {
-    return notes.map(note => ({type: 'recent', note}));
+    return notes.map(note => ({
+      type: 'note',
+      note,
+      showsFolder: folderId === null,
+    }));
   }
   return notes.flatMap((note, index) => {
-    const item = {type: 'match', note};
+    const item = {type: 'note', note};
     const matchCount = matchCounts.get(note.folderId);
     return note.folderId === notes[index - 1]?.folderId
       ? [item]
@@ -52,7 +56,7 @@ function FolderHeading({name, color, matchCount}) {
   );
 }
 
-function renderItem({item: {type, note, matchCount}}) {
+function renderItem({item: {type, note, matchCount, showsFolder}}) {
   return type === 'folder' ? (
     <FolderHeading
       name={note.folderName}
@@ -60,7 +64,7 @@ function renderItem({item: {type, note, matchCount}}) {
       matchCount={matchCount}
     />
   ) : (
-    <ResultCell note={note} showsFolder={type === 'recent'} />
+    <ResultCell note={note} showsFolder={showsFolder} />
   );
 }
 

@@ -22,7 +22,7 @@ function getEmptyState(session, folder) {
     return {
       icon: Search,
       title: 'Nothing to search yet',
-      text: `Write a note${scope}, then find it here by any word.`,
+      text: `Once you write a note${scope}, you can find it here by any of its words.`,
       action,
     };
   }
@@ -30,7 +30,7 @@ function getEmptyState(session, folder) {
   return {
     icon: SearchX,
     title: 'No matches',
-    text: `No note${scope} contains ${quotedQuery}. Check the spelling or try a shorter word.`,
+    text: `No note${scope} contains ${quotedQuery}.`,
     action,
   };
 }
@@ -51,7 +51,7 @@ function SearchResults({session, folder}) {
   if (session.hasFailed) {
     return (
       <FailureState
-        title="Couldn’t search your notes"
+        title="Couldn’t search"
         onRetry={() => session.runSearch()}
       />
     );
