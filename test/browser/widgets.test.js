@@ -6,12 +6,14 @@ import {
   pressButton,
   waitForValue,
 } from './support/actions';
-import {openApp} from './support/app';
+import {openApp, waitUntilReady} from './support/app';
 
 /** Opens the preview with its panel, and sets the medium widget to option `label`. */
 async function openWithWidget(label) {
   const page = await openApp({viewport: {width: 1280, height: 900}});
-  const phone = page.frameLocator('iframe');
+  const iframe = await page.waitForSelector('iframe');
+  const phone = await iframe.contentFrame();
+  await waitUntilReady(phone);
   const widget = page.getByRole('article', {name: 'Medium widget'});
   await pressButton(page, 'Load sample notes');
   await getText(phone, 'Ideas').waitFor();
