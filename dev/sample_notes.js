@@ -4,6 +4,7 @@ import {planFolderInsert} from '../src/database/folders';
 import {buildNoteInsert} from '../src/database/notes';
 import {toDeadline} from '../src/utils/deadline';
 import {createId} from '../src/utils/ids';
+import {buildSampleDrawing} from './sample_drawing';
 
 const SAMPLE_FOLDERS = [
   {
@@ -26,6 +27,7 @@ const SAMPLE_FOLDERS = [
         body: 'Whiteboard: onboarding flow\nThree steps, skip the tour. Prototype is at example.com/onboarding',
         color: 'blue',
         daysLeft: 3,
+        hasDrawing: true,
       },
       {
         body: 'Expense receipts\nTaxi, hotel, the team dinner and the station café',
@@ -90,12 +92,18 @@ const SAMPLE_FOLDERS = [
 
 const MINUTES_BETWEEN_NOTES = 1130;
 
-function buildSampleNote({daysLeft, ...note}, folderId, index, folderTime) {
+function buildSampleNote(
+  {daysLeft, hasDrawing, ...note},
+  folderId,
+  index,
+  folderTime,
+) {
   const minutes = index * MINUTES_BETWEEN_NOTES;
   const timestamp = folderTime.subtract(minutes, 'minute').toISOString();
-  return buildNoteInsert({
+  const id = createId();
+  const noteInsert = buildNoteInsert({
     ...note,
-    id: createId(),
+    id,
     folderId,
     deadline:
       daysLeft === undefined ? null : toDeadline(dayjs().add(daysLeft, 'day')),
@@ -103,6 +111,7 @@ function buildSampleNote({daysLeft, ...note}, folderId, index, folderTime) {
     createdAt: timestamp,
     updatedAt: timestamp,
   });
+  return [...noteInsert, ...(hasDrawing ? buildSampleDrawing(id) : [])];
 }
 
 export async function addSampleNotes(store) {

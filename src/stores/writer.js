@@ -1,9 +1,10 @@
 import {observable, runInAction} from 'mobx';
+import {createTaskQueue} from '../utils/task_queue';
 
 /** Creates the single path by which stores change the database. */
 export function createWriter({database, toast}) {
   const revision = observable.box(0);
-  let lastWrite = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   async function executeWrite(buildStatements) {
     const statements = await buildStatements();
@@ -18,10 +19,7 @@ export function createWriter({database, toast}) {
    * one at a time, so what a builder reads still holds when its batch runs.
    */
   function commit(buildStatements) {
-    const write = lastWrite.then(() => executeWrite(buildStatements));
-    // The caller handles the rejection; the queue only needs the order.
-    lastWrite = write.catch(() => {});
-    return write;
+    return enqueue(() => executeWrite(buildStatements));
   }
 
   /** Resolves to whether the commit succeeded; toasts `failureMessage` if not. */

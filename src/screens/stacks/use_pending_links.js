@@ -2,6 +2,7 @@ import {autorun} from 'mobx';
 import {useEffect} from 'react';
 import {useServices, useStore} from '../../components/hooks/use_store';
 import {useSheets} from '../../components/sheets/sheet_host';
+import {createTaskQueue} from '../../utils/task_queue';
 import {resolveLink} from './linking';
 
 function isSameRoute(route, otherRoute) {
@@ -47,12 +48,12 @@ export function usePendingLinks(navigationRef, isReady) {
       }
     }
 
-    let lastOpening = Promise.resolve();
+    const enqueue = createTaskQueue();
     return autorun(() => {
       const url = store.pendingLink;
       if (url !== null) {
         store.clearPendingLink();
-        lastOpening = lastOpening.then(() => openLink(url));
+        enqueue(() => openLink(url));
       }
     });
   }, [isReady, navigationRef, store, toast, dismissSheet]);
