@@ -3,7 +3,7 @@ import {getLineWidth, PAGE_WIDTH, parsePoints} from './stroke_paths';
 
 export const ERASER_RADIUS = 220;
 
-const PREVIEW_MARGIN = 500;
+const PREVIEW_MARGIN = 800;
 const PREVIEW_MINIMUM_HEIGHT = 2500;
 const PREVIEW_MINIMUM_ASPECT_RATIO = 1.25;
 

@@ -6,14 +6,14 @@ export const PAGE_HEIGHT = 10000;
 
 export const STROKE_WIDTHS = {thin: 1, medium: 3, thick: 6};
 
-// A width of 1 is one point on a page that is 375 points wide.
-const PAGE_UNITS_PER_WIDTH = 20;
+// In page units: about 1.5, 3.5 and 6.5 points on a phone.
+const LINE_WIDTHS = {1: 32, 3: 72, 6: 136};
 
 const STROKES_PER_BLOCK = 25;
 
 /** Converts a stroke's `width` (1, 3 or 6) to page units. */
 export function getLineWidth(width) {
-  return width * PAGE_UNITS_PER_WIDTH;
+  return LINE_WIDTHS[width];
 }
 
 export function getPathData(points) {

@@ -11,7 +11,7 @@ import {PageSvg, ROUND_LINE_PROPS} from './ink_layer';
 
 // In page units.
 const DOT_SPACING = 500;
-const DOT_DIAMETER = 50;
+const DOT_DIAMETER = 46;
 
 function getGridPathData() {
   let pathData = '';

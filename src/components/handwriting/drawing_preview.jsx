@@ -25,7 +25,7 @@ function PreviewCard({strokes, onPress}) {
 function DrawingPreview({draft}) {
   const openScreen = useScreenOpener();
   const isFocused = useIsFocused();
-  const [strokes, setStrokes] = useState(draft.drawing.strokes);
+  const [strokes, setStrokes] = useState(() => draft.drawing.strokes);
 
   // The editor stays mounted beneath the canvas, where following each new
   // stroke would repaint the whole drawing unseen.

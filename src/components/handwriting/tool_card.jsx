@@ -25,7 +25,9 @@ const WIDTHS = [
 ];
 
 /** The width at which every ink still has a full touch target. */
-export const TOOL_CARD_MINIMUM_WIDTH = INKS.length * minimumTouchTarget;
+const ROW_MINIMUM_WIDTH = INKS.length * minimumTouchTarget;
+
+export const TOOL_CARD_MINIMUM_WIDTH = ROW_MINIMUM_WIDTH + 4;
 
 function Option({name, isSelected, selectedStyle, onPress, children}) {
   const styles = useStyles();
@@ -103,8 +105,8 @@ const group = {flexDirection: 'row', justifyContent: 'space-between'};
 const useStyles = createStyles(({colors}) => ({
   card: {
     alignItems: 'center',
-    gap: 6,
-    paddingVertical: 10,
+    gap: 4,
+    paddingVertical: 8,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     boxShadow: `0 6px 18px ${colors.shadow}`,
@@ -112,22 +114,22 @@ const useStyles = createStyles(({colors}) => ({
   row: {
     ...group,
     width: '94%',
-    minWidth: TOOL_CARD_MINIMUM_WIDTH,
+    minWidth: ROW_MINIMUM_WIDTH,
     alignItems: 'center',
   },
   tools: {...group, width: '33%'},
   widths: {...group, width: '53%'},
   divider: {width: 1, height: 26, backgroundColor: colors.border},
   face: {
-    width: 40,
-    height: 40,
+    width: 38,
+    height: 38,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 20,
+    borderRadius: 19,
   },
   selectedTool: {backgroundColor: colors.accentTint},
   selectedWidth: {backgroundColor: colors.fill},
   selectedInk: {borderWidth: 2},
   widthSample: {width: 22, borderRadius: 4, backgroundColor: colors.text},
-  ink: {width: 32, height: 32, borderRadius: 16},
+  ink: {width: 30, height: 30, borderRadius: 15},
 }));

@@ -32,7 +32,7 @@ const DEFAULT_PEN = {
 // screen's edges, where the system's back gesture starts.
 const PAGE_MARGIN = Platform.OS === 'android' ? 2 * GUTTER : GUTTER;
 
-const TOOL_CARD_MAXIMUM_WIDTH = 400;
+const TOOL_CARD_MAXIMUM_WIDTH = 380;
 
 function getToolCardWidth(availableWidth) {
   return Math.min(
@@ -76,7 +76,7 @@ function DrawingScreen({navigation, route}) {
     paddingBottom: Math.max(insets.bottom, 12),
   };
   const toolCardWidth = getToolCardWidth(
-    isLandscape ? windowSize.width / 2.5 : windowSize.width,
+    isLandscape ? windowSize.width / 2 : windowSize.width,
   );
 
   return (
