@@ -16,5 +16,7 @@ export async function renderApp(serviceOverrides) {
   const store = createRootStore(services);
   render(createElement(App, {store}));
   await act(() => store.start());
+  // The Folder list reads its rows again when it mounts.
+  await act(() => store.folders.list.load());
   return {store, services};
 }
