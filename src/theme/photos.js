@@ -3,5 +3,4 @@ export const VIEWER_COLORS = {
   background: '#000000',
   bar: '#000000B8',
   checkmarkFill: '#00000033',
-  selectedOverlay: '#00000033',
 };

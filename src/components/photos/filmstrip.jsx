@@ -3,8 +3,7 @@ import {ScrollView, useWindowDimensions} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {createStyles, GUTTER, radius} from '../../theme';
 import {VIEWER_COLORS} from '../../theme/photos';
-import Touchable from '../touchable';
-import PhotoThumbnail from './photo_thumbnail';
+import PhotoTile from './photo_tile';
 
 const FRAME_SIZE = 52;
 
@@ -31,13 +30,14 @@ export default function Filmstrip({rows, index, onSelect}) {
       style={styles.filmstrip}
       contentContainerStyle={styles.frames}>
       {rows.map((photo, photoIndex) => (
-        <Touchable
+        <PhotoTile
           key={photo.id}
-          aria-label={`Show photo ${photoIndex + 1}`}
+          photo={photo}
+          borderRadius={radius.chip}
+          label={`Show photo ${photoIndex + 1}`}
           onPress={() => onSelect(photoIndex)}
-          style={[styles.frame, photoIndex === index && styles.currentFrame]}>
-          <PhotoThumbnail photo={photo} style={styles.thumbnail} />
-        </Touchable>
+          style={[styles.frame, photoIndex === index && styles.currentFrame]}
+        />
       ))}
     </ScrollView>
   );
@@ -59,5 +59,4 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radius.swatch,
   },
   currentFrame: {borderColor: colors.accent},
-  thumbnail: {borderRadius: radius.chip},
 }));

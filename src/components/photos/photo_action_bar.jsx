@@ -41,7 +41,7 @@ export default function PhotoActionBar({photos, photoIds, onDeleted}) {
       icon: Trash,
       isDestructive: true,
       title: `Delete ${photoCount}?`,
-      text: `This removes ${pronoun} from the note, and can’t be undone.`,
+      text: 'This can’t be undone.',
       confirmTitle: `Delete ${photoCount}`,
     });
     if (isConfirmed && (await photos.deletePhotos(photoIds))) {

@@ -1,13 +1,12 @@
 import {observer} from 'mobx-react-lite';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {THEMES} from '../../theme';
 import {VIEWER_COLORS} from '../../theme/photos';
 import Checkmark from '../checkmark';
 import HeaderButton from '../header/header_button';
 import {useBackHandler} from '../hooks/use_back_handler';
-import Touchable from '../touchable';
 import PhotoActionBar from './photo_action_bar';
-import PhotoThumbnail from './photo_thumbnail';
+import PhotoTile from './photo_tile';
 import ViewerHeader from './viewer_header';
 
 const MIN_COLUMN_COUNT = 3;
@@ -49,17 +48,16 @@ function PhotoGrid({photos, selection, onDone}) {
         {rows.map((photo, index) => {
           const isSelected = selection.ids.has(photo.id);
           return (
-            <Touchable
+            <PhotoTile
               key={photo.id}
+              photo={photo}
               role="checkbox"
               aria-checked={isSelected}
-              aria-label={`Photo ${index + 1}`}
+              label={`Photo ${index + 1}`}
               onPress={() => selection.toggleId(photo.id)}
               style={{width: tileSize}}>
-              <PhotoThumbnail photo={photo} />
-              {isSelected && <View style={styles.selectedOverlay} />}
               <Checkmark isChecked={isSelected} style={styles.checkmark} />
-            </Touchable>
+            </PhotoTile>
           );
         })}
       </ScrollView>
@@ -76,11 +74,6 @@ export default observer(PhotoGrid);
 
 const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP},
-  selectedOverlay: {
-    position: 'absolute',
-    inset: 0,
-    backgroundColor: VIEWER_COLORS.selectedOverlay,
-  },
   checkmark: {
     position: 'absolute',
     right: 8,

@@ -6,10 +6,9 @@ import {CONTENT_MAX_WIDTH, createStyles, radius, useTheme} from '../../theme';
 import {useScreenOpener} from '../hooks/use_screen_opener';
 import Icon from '../icon';
 import Text from '../text';
-import Touchable from '../touchable';
 import ImportProgress from './import_progress';
 import PhotoSourceMenu from './photo_source_menu';
-import PhotoThumbnail from './photo_thumbnail';
+import PhotoTile from './photo_tile';
 import {useCameraStart} from './use_camera_start';
 
 const TILE_GAP = 8;
@@ -62,12 +61,13 @@ function PhotoStrip({draft, shouldOpenCamera}) {
       <View style={styles.cells}>
         {rows.map((photo, index) => (
           <Cell key={photo.id}>
-            <Touchable
-              aria-label={`Photo ${index + 1} of ${rows.length}`}
+            <PhotoTile
+              photo={photo}
+              borderRadius={radius.swatch}
+              label={`Photo ${index + 1} of ${rows.length}`}
               onPress={() => openViewer({index})}
-              onLongPress={() => openViewer({selectedId: photo.id})}>
-              <PhotoThumbnail photo={photo} style={styles.tile} />
-            </Touchable>
+              onLongPress={() => openViewer({selectedId: photo.id})}
+            />
           </Cell>
         ))}
         {isAdding && <PendingTiles tileCount={pendingCount} />}

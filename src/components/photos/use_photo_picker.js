@@ -1,7 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {useCallback} from 'react';
-import {Keyboard} from 'react-native';
 import {useServices} from '../hooks/use_store';
 import ConfirmSheet from '../sheets/confirm_sheet';
 import {useSheets} from '../sheets/sheet_host';
@@ -10,12 +9,12 @@ const DENIAL_MESSAGES = {
   camera: {
     icon: CameraOff,
     title: 'Camera access is off',
-    text: 'To take photos for your notes, allow Jotfold to use the camera in Settings. They stay on this device.',
+    text: 'To take photos for your notes, allow Jotfold to use the camera in Settings.',
   },
   library: {
     icon: ImageOff,
     title: 'Photo access is off',
-    text: 'To add photos to your notes, allow Jotfold to use your library in Settings. They stay on this device.',
+    text: 'To add photos to your notes, allow Jotfold to use your library in Settings.',
   },
 };
 
@@ -26,8 +25,6 @@ export function usePhotoPicker(draft) {
 
   return useCallback(
     async source => {
-      // The keyboard would cover the place where the photos appear.
-      Keyboard.dismiss();
       if ((await draft.photos.addPhotos(source)) !== 'denied') {
         return;
       }

@@ -81,7 +81,7 @@ defineTour('a missing photo file', {}, async (page, capture) => {
   await getRow(page, 'Notes').click();
   await getRow(page, 'Photo note').click();
   await capture('photos-missing-strip');
-  await pressButton(page, 'Photo 2 of 3');
+  await pressButton(page, 'Photo 2 of 3, missing');
   await getPager(page).waitFor();
   await capture('photos-missing-viewer');
 });
