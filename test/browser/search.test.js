@@ -99,7 +99,7 @@ test('a note deleted in the editor leaves the results', async () => {
   const page = await openCafeResults();
   await getRow(page, 'Expense receipts').click();
 
-  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete note');
   await pressSheetButton(page, 'Delete');
 
   await waitForTitles(page, CAFE_TITLES.slice(1));
