@@ -2,12 +2,12 @@ import debounce from 'lodash.debounce';
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {getFolder} from '../../database/folders';
 import {buildBodyUpdate, getNote} from '../../database/notes';
+import {createEditLimitCheck} from '../../utils/edit_limit';
 import {formatNumber} from '../../utils/pluralize';
 import {createSerialRunner} from '../../utils/serial_runner';
 import {
   BODY_CHARACTER_LIMIT,
   countCharacters,
-  exceedsCharacterLimit,
   hasVisibleText,
   sanitizeText,
 } from '../../utils/text';
@@ -44,6 +44,7 @@ const NoteDraft = StoredNote.named('NoteDraft')
   }))
   .actions(self => {
     const {database, rootStore, toast} = getEnv(self);
+    const exceedsBodyLimit = createEditLimitCheck(BODY_CHARACTER_LIMIT);
     const requestSave = createSerialRunner(() => self.writeChanges());
     const scheduleSave = debounce(() => self.save(), AUTOSAVE_DELAY_MS, {
       maxWait: AUTOSAVE_MAX_WAIT_MS,
@@ -91,7 +92,7 @@ const NoteDraft = StoredNote.named('NoteDraft')
 
       /** Applies an edit, or refuses it whole if it passes the character limit. */
       setBody(body) {
-        if (exceedsCharacterLimit(body, BODY_CHARACTER_LIMIT)) {
+        if (exceedsBodyLimit(body)) {
           toast.show(BODY_TOO_LONG_MESSAGE);
           return;
         }
