@@ -15,7 +15,7 @@ function DataPanel({app}) {
 
   return (
     <section>
-      <h2>Data</h2>
+      <h2>Data and device</h2>
       <fieldset disabled={isLoading} className="row">
         <button onClick={() => load(app.loadSampleNotes)}>
           Load sample notes
@@ -33,6 +33,17 @@ function DataPanel({app}) {
           }}
         />
         Fail every write
+      </label>
+      <label>
+        Camera
+        <select
+          onChange={event => {
+            app.services.photoPicker.cameraStatus = event.target.value;
+          }}>
+          <option>available</option>
+          <option>denied</option>
+          <option>unavailable</option>
+        </select>
       </label>
     </section>
   );

@@ -3,10 +3,11 @@ import {createServer} from 'vite';
 
 /** Serves the preview on a free loopback port, as `npm run dev` does. */
 export default async function startServer() {
+  // Jest sets 'test', which would put Reanimated in its Jest mode in the page.
+  process.env.NODE_ENV = 'development';
   const configUrl = new URL('../../../dev/vite.config.mjs', import.meta.url);
   const server = await createServer({
     configFile: fileURLToPath(configUrl),
-    mode: 'development',
     logLevel: 'warn',
     server: {port: 0, watch: null},
   });
