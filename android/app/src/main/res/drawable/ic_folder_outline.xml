@@ -6,7 +6,7 @@
     android:viewportHeight="24">
 
     <path
-        android:pathData="M4,4H8.5L11,7H20A2,2 0 0 1 22,9V18A2,2 0 0 1 20,20H4A2,2 0 0 1 2,18V6A2,2 0 0 1 4,4ZM2,11H22"
+        android:pathData="M20,10.5V8.5A2,2 0 0 0 18,6.5H11.5L9,3.5H4A2,2 0 0 0 2,5.5V18A2,2 0 0 0 4,20H19.5L22,10.5H8L6,15"
         android:strokeColor="@color/secondary_text"
         android:strokeLineCap="round"
         android:strokeLineJoin="round"

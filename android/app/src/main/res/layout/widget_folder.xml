@@ -4,6 +4,7 @@
     android:layout_width="match_parent"
     android:layout_height="match_parent"
     android:background="@drawable/widget_background"
+    android:foreground="@drawable/widget_ripple"
     android:orientation="vertical"
     android:paddingTop="4dp">
 
@@ -69,6 +70,7 @@
             android:layout_width="48dp"
             android:layout_height="48dp"
             android:contentDescription="@string/new_note"
+            android:foreground="@drawable/widget_button_ripple"
             android:scaleType="center"
             android:src="@drawable/ic_new_note" />
     </LinearLayout>

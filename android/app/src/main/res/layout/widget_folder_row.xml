@@ -6,6 +6,7 @@
     android:background="@drawable/widget_row_background"
     android:ellipsize="end"
     android:fontFamily="sans-serif-medium"
+    android:foreground="@drawable/widget_button_ripple"
     android:gravity="center_vertical"
     android:maxLines="1"
     android:textColor="@color/text"

@@ -4,6 +4,7 @@
     android:layout_width="match_parent"
     android:layout_height="match_parent"
     android:background="@drawable/widget_background"
+    android:foreground="@drawable/widget_ripple"
     android:gravity="center"
     android:orientation="vertical"
     android:padding="16dp">

@@ -3,7 +3,8 @@
     android:id="@android:id/background"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
-    android:background="@drawable/widget_background">
+    android:background="@drawable/widget_background"
+    android:foreground="@drawable/widget_ripple">
 
     <!-- The launcher's theme selects one tint, so a theme change needs no update from the app. -->
     <FrameLayout
