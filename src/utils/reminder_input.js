@@ -12,7 +12,7 @@ export function getReminderError(reminder, reminderCount, now) {
     return `A note can have up to ${MAX_REMINDERS_PER_NOTE} reminders. Delete one to add another.`;
   }
   if (getNextOccurrence(reminder, now) === null) {
-    return 'That time has passed. Pick a later one, or a repeat.';
+    return 'That time has passed. Choose a later time.';
   }
   return null;
 }

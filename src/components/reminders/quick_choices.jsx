@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {ScrollView} from 'react-native';
-import {createStyles, radius} from '../../theme';
+import {createStyles, GUTTER, radius} from '../../theme';
 import {formatTime} from '../../utils/dates';
 import {formatFireAt} from '../../utils/recurrence';
 import {getQuickChoices} from '../../utils/reminder_input';
@@ -46,6 +46,7 @@ function QuickChoices({deadline, value, onChange}) {
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
       contentContainerStyle={styles.choices}>
       {choices.map(renderChoice)}
     </ScrollView>
@@ -55,7 +56,9 @@ function QuickChoices({deadline, value, onChange}) {
 export default observer(QuickChoices);
 
 const useStyles = createStyles(({colors}) => ({
-  choices: {flexGrow: 1, gap: 6},
+  // Choices that do not fit scroll to the edge of the sheet.
+  scroll: {marginHorizontal: -GUTTER},
+  choices: {flexGrow: 1, gap: 6, paddingHorizontal: GUTTER},
   choice: {
     flexGrow: 1,
     alignItems: 'center',

@@ -46,7 +46,7 @@ function ReminderBanners({reminders}) {
           isDanger
           message={
             store.canShowReminders
-              ? 'Your phone couldn’t schedule a reminder. Jotfold will try again.'
+              ? 'Scheduling didn’t work. Jotfold will try again.'
               : 'Notifications are off, so reminders won’t reach you.'
           }
           actionTitle="Open Settings"
