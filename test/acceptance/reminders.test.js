@@ -4,7 +4,7 @@ import {
   advanceTo,
   getDeliveryTimes,
   getPendingTimes,
-  installFakeClock,
+  setLocalTime,
 } from '../support/notifications';
 import {
   addFolder,
@@ -13,8 +13,11 @@ import {
   openDraft,
   startStore,
 } from '../support/store';
+import {installFakeClock} from '../support/timers';
 
 const TOMORROW = {fireAt: '2027-01-11T09:00', repeat: 'none'};
+
+installFakeClock();
 
 describe.each(['ios', 'android'])('on %s', platform => {
   let store;
@@ -22,7 +25,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
   let scheduler;
 
   beforeEach(async () => {
-    installFakeClock('2027-01-10T12:00');
+    setLocalTime('2027-01-10T12:00');
     scheduler = new FakeReminderScheduler({platform});
     const app = await startStore({reminderScheduler: scheduler});
     store = app.store;

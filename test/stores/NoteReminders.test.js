@@ -1,5 +1,6 @@
-import {installFakeClock, setLocalTime} from '../support/notifications';
+import {setLocalTime} from '../support/notifications';
 import {addNote, openDraft, startStore} from '../support/store';
+import {installFakeClock} from '../support/timers';
 
 const TOMORROW = {fireAt: '2027-01-11T09:00', repeat: 'none'};
 
@@ -8,8 +9,10 @@ let services;
 let scheduler;
 let draft;
 
+installFakeClock();
+
 beforeEach(async () => {
-  installFakeClock('2027-01-10T12:00');
+  setLocalTime('2027-01-10T12:00');
   ({store, services} = await startStore());
   scheduler = services.reminderScheduler;
   ({draft} = await openDraft(store, {noteId: await addNote(store)}));

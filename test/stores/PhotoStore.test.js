@@ -1,6 +1,6 @@
 import {createRootStore} from '../../src/stores/RootStore';
 import {createFakeServices} from '../fakes/services';
-import {advanceTo, installFakeClock} from '../support/notifications';
+import {advanceTo, setLocalTime} from '../support/notifications';
 import {
   countRows,
   expectRowsToMatchFiles,
@@ -18,6 +18,7 @@ import {
   openDraft,
   startStore,
 } from '../support/store';
+import {installFakeClock} from '../support/timers';
 
 const ORPHAN_PATH = 'photos/orphan.jpg';
 
@@ -32,7 +33,7 @@ async function storePhotoNote() {
 afterEach(() => jest.useRealTimers());
 
 test('Acceptance check 10: folder batch delete', async () => {
-  installFakeClock('2027-01-10T09:00');
+  setLocalTime('2027-01-10T09:00');
   const {store, services, folderId, draft, closeDraft} = await openPhotoNote(2);
   await draft.reminders.add({fireAt: '2027-01-10T10:00', repeat: 'daily'});
   await closeDraft();
@@ -53,6 +54,8 @@ test('Acceptance check 10: folder batch delete', async () => {
   expect(services.reminderScheduler.pendingRequests).toEqual([]);
   expect(services.reminderScheduler.delivered).toEqual([]);
 });
+
+installFakeClock();
 
 describe('duplicating a note', () => {
   test('gives the copy its own files, in the same order', async () => {

@@ -4,15 +4,17 @@ import {createRootStore} from '../../src/stores/RootStore';
 import {
   advanceTo,
   createReminderHarness,
-  installFakeClock,
   setLocalTime,
 } from '../support/notifications';
+import {installFakeClock} from '../support/timers';
 
 let harness;
 let scheduler;
 
+installFakeClock();
+
 beforeEach(async () => {
-  installFakeClock('2027-01-10T12:00');
+  setLocalTime('2027-01-10T12:00');
   harness = await createReminderHarness({mode: 'undetermined'});
   scheduler = harness.scheduler;
 });

@@ -5,11 +5,6 @@ import {formatFireAt} from '../../src/utils/recurrence';
 import FakeReminderScheduler from '../fakes/FakeReminderScheduler';
 import {addFolder, startStore} from './store';
 
-export function installFakeClock(localTime) {
-  // MobX State Tree settles each flow in a microtask.
-  jest.useFakeTimers({doNotFake: ['queueMicrotask'], now: new Date(localTime)});
-}
-
 /** Sets the fake clock to the local time `localTime` (YYYY-MM-DDTHH:mm). */
 export function setLocalTime(localTime) {
   jest.setSystemTime(new Date(localTime));

@@ -3,10 +3,10 @@ import {
   advanceTo,
   createReminderHarness,
   getDeliveryTimes,
-  installFakeClock,
   setLocalTime,
 } from '../support/notifications';
 import {setTimeZone} from '../support/time_zone';
+import {installFakeClock} from '../support/timers';
 
 const MINUTE_MS = 60 * 1000;
 const TOMORROW = {fireAt: '2027-01-11T09:00'};
@@ -14,9 +14,11 @@ const TOMORROW = {fireAt: '2027-01-11T09:00'};
 let harness;
 let scheduler;
 
+installFakeClock();
+
 beforeEach(async () => {
   setTimeZone('Europe/London');
-  installFakeClock('2027-01-10T12:00');
+  setLocalTime('2027-01-10T12:00');
   harness = await createReminderHarness({platform: 'android'});
   scheduler = harness.scheduler;
 });

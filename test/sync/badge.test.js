@@ -3,8 +3,9 @@ import {
   advanceTo,
   createReminderHarness,
   getPendingTimes,
-  installFakeClock,
+  setLocalTime,
 } from '../support/notifications';
+import {installFakeClock} from '../support/timers';
 
 const DUE_TODAY = {id: 'today', deadline: '2027-01-10', badgeEnabled: true};
 
@@ -16,8 +17,10 @@ function createBadgeNotes(...deadlines) {
   }));
 }
 
+installFakeClock();
+
 beforeEach(() => {
-  installFakeClock('2027-01-10T12:00');
+  setLocalTime('2027-01-10T12:00');
 });
 
 test('the badge counts badge notes that are due today or overdue', async () => {

@@ -5,17 +5,19 @@ import {
   createReminderHarness,
   getDeliveryTimes,
   getPendingTimes,
-  installFakeClock,
   setLocalTime,
 } from '../support/notifications';
 import {setTimeZone} from '../support/time_zone';
+import {installFakeClock} from '../support/timers';
 
 const TOMORROW = {fireAt: '2027-01-11T09:00'};
 const RENAME_NOTE = {sql: "UPDATE notes SET title = 'Renamed'"};
 
+installFakeClock();
+
 beforeEach(() => {
   setTimeZone('Europe/London');
-  installFakeClock('2027-01-10T12:00');
+  setLocalTime('2027-01-10T12:00');
 });
 
 describe.each(['ios', 'android'])('on %s', platform => {

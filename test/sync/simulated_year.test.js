@@ -1,9 +1,10 @@
 import {
   advanceTo,
   createReminderHarness,
-  installFakeClock,
+  setLocalTime,
 } from '../support/notifications';
 import {setTimeZone} from '../support/time_zone';
+import {installFakeClock} from '../support/timers';
 
 const TIME_ZONES = [
   'America/New_York',
@@ -56,7 +57,7 @@ function listExpectedTimes({fireAt, isOnDay}) {
 /** Returns each reminder's delivery times in 2027, with a launch each month. */
 async function simulateYear(timeZone, platform, schedulerOptions) {
   setTimeZone(timeZone);
-  installFakeClock('2027-01-01T00:00');
+  setLocalTime('2027-01-01T00:00');
   const {scheduler, addReminders, launch} = await createReminderHarness({
     platform,
   });
@@ -73,6 +74,8 @@ async function simulateYear(timeZone, platform, schedulerOptions) {
       .map(({deliveredAt}) => new Date(deliveredAt - scheduler.deliveryDelay)),
   );
 }
+
+installFakeClock();
 
 describe.each(TIME_ZONES)('a year in %s', timeZone => {
   test.each([

@@ -35,9 +35,8 @@ function Banner({icon, isDanger, message, actionTitle, onPress}) {
 function ReminderBanners({reminders}) {
   const store = useStore().reminders;
   const upcoming = reminders.filter(({isUpcoming}) => isUpcoming);
-  const hasFailure =
-    store.permission === 'denied' ||
-    upcoming.some(({state}) => state === 'failed');
+  const isDenied = store.permission === 'denied';
+  const hasFailure = isDenied || upcoming.some(({state}) => state === 'failed');
   return (
     <>
       {hasFailure && (
@@ -45,7 +44,7 @@ function ReminderBanners({reminders}) {
           icon={BellOff}
           isDanger
           message={
-            store.canShowReminders
+            store.canShowReminders && !isDenied
               ? 'Scheduling didn’t work. Jotfold will try again.'
               : 'Notifications are off, so reminders won’t reach you.'
           }
