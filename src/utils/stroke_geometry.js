@@ -15,6 +15,7 @@ function computeBounds(coordinates) {
   for (let index = 2; index < coordinates.length; index += 2) {
     const x = coordinates[index];
     const y = coordinates[index + 1];
+    // Comparisons, because Math.min and Math.max are calls in an interpreter.
     left = x < left ? x : left;
     right = x > right ? x : right;
     top = y < top ? y : top;

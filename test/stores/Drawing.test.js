@@ -8,6 +8,7 @@ import {
   openDraft,
   startStore,
 } from '../support/store';
+import {installFakeClock} from '../support/timers';
 
 /** Draws a vertical line at `x`. */
 function drawLine(drawing, x) {
@@ -58,8 +59,7 @@ function pauseNextBatch(database) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers({doNotFake: ['queueMicrotask']}));
-afterEach(() => jest.useRealTimers());
+installFakeClock();
 
 describe('editing', () => {
   test('the eraser removes only the strokes that it crosses', async () => {

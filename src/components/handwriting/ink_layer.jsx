@@ -45,6 +45,10 @@ const InkPath = memo(function InkPath({pathData, color, width}) {
 
 /** Draws finished `strokes`. */
 function InkLayer({strokes, area}) {
+  // On Android even a blank Svg allocates a bitmap of its size.
+  if (strokes.length === 0) {
+    return null;
+  }
   return (
     <PageSvg area={area}>
       {mergeStrokes(strokes).map(({id, ...path}) => (

@@ -9,6 +9,9 @@ import {PageSvg, ROUND_LINE_PROPS} from './ink_layer';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
+// iOS sets the view's frame to the path's bounds, which an empty path lacks.
+const BLANK_PATH_DATA = 'M0,0';
+
 function getLineProps({isEraser, color, width}, theme) {
   return isEraser
     ? {
@@ -34,7 +37,7 @@ export default function LiveLayer({pen, trace, pendingStrokes}) {
     if (trace.value) {
       paths.push(getPathData(getTracePoints(trace.value)));
     }
-    return {d: paths.join('')};
+    return {d: paths.join('') || BLANK_PATH_DATA};
   });
 
   return (
