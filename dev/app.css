@@ -41,9 +41,9 @@ body.framed > div[style*='safe-area-inset'] {
   padding: 44px 0 24px !important;
 }
 
-/* A phone's navigation bar is shorter than the web one, and has side margins. */
-div:has(> div > div > h1[aria-level='1']:empty),
-div:has(> div > div > [aria-label^='Folder: ']) {
+/* A phone's navigation bar has side margins. */
+div:has(> div > h1[aria-level='1']:empty),
+div:has(> div > [aria-label^='Folder: ']) {
   margin-inline: 4px;
 }
 

@@ -4,6 +4,7 @@ import App from '../src/screens/App';
 import {createRootStore} from '../src/stores/RootStore';
 import './app.css';
 import {createServices} from './services';
+import {emulateTouchBehavior} from './touch_behavior';
 
 /** The preview's entry point. The panel and the browser tests use `window.jotfold`. */
 export async function render(container) {
@@ -30,6 +31,7 @@ export async function render(container) {
     },
   };
 
+  emulateTouchBehavior();
   document.body.classList.toggle('framed', window.self !== window.top);
   createRoot(container).render(<App store={store} />);
   window.parent.dispatchEvent(

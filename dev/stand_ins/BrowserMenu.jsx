@@ -47,8 +47,6 @@ function Popover({sections, anchor, onClose}) {
     <div
       className="menu-backdrop"
       onClick={stopPropagation}
-      // Like a native menu, this leaves the focus in the text input.
-      onMouseDown={event => event.preventDefault()}
       onPointerDown={event =>
         event.target === event.currentTarget && onClose()
       }>

@@ -3,16 +3,19 @@ import {Platform, View} from 'react-native';
 import {useTheme} from '../theme';
 
 function toAction({title, symbol, isChecked, isDestructive}, colors) {
+  const color = isDestructive ? colors.danger : colors.text;
   return {
     id: title,
     title,
-    attributes: {destructive: Boolean(isDestructive)},
     ...(isChecked !== undefined && {state: isChecked ? 'on' : 'off'}),
-    ...(Platform.OS === 'ios' &&
-      symbol && {
-        image: symbol,
-        imageColor: isDestructive ? colors.danger : colors.text,
-      }),
+    // Android draws a destructive item in a pure red that lacks contrast.
+    ...(Platform.OS === 'ios'
+      ? {
+          attributes: {destructive: Boolean(isDestructive)},
+          image: symbol,
+          imageColor: color,
+        }
+      : {titleColor: color}),
   };
 }
 
@@ -50,7 +53,10 @@ export default function Menu({sections, label, opensOnLongPress, children}) {
       preferredMenuElementOrder="fixed"
       shouldOpenOnLongPress={Boolean(opensOnLongPress)}
       themeVariant={scheme}
-      onPressAction={handlePressAction}>
+      onPressAction={handlePressAction}
+      // On iOS the menu view is the accessibility element, and on Android its child.
+      {...(Platform.OS === 'ios' &&
+        label && {accessibilityRole: 'button', accessibilityLabel: label})}>
       {opensOnLongPress ? (
         children
       ) : (

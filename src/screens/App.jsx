@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -30,9 +30,6 @@ function App({store}) {
           style={[styles.root, {backgroundColor: theme.colors.background}]}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <StatusBar
-                barStyle={theme.isDark ? 'light-content' : 'dark-content'}
-              />
               <ErrorBoundary>
                 {store.startState === 'ready' ? (
                   <SheetHost>

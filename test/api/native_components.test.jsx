@@ -7,6 +7,7 @@ import {Platform} from 'react-native';
 import DatePicker from '../../src/api/DatePicker';
 import Menu from '../../src/api/Menu';
 import {StoreContext} from '../../src/components/hooks/use_store';
+import {THEMES} from '../../src/theme';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -18,6 +19,7 @@ jest.mock('@react-native-menu/menu', () => ({MenuView: 'MenuView'}));
 afterEach(() => jest.restoreAllMocks());
 
 describe('Menu', () => {
+  const {colors} = THEMES.light;
   const onPress = jest.fn();
   const sections = [
     [{title: 'Name', isChecked: true}],
@@ -42,13 +44,8 @@ describe('Menu', () => {
 
   test('Android gets one flat list', () => {
     expect(renderMenu('android').props.actions).toEqual([
-      {
-        id: 'Name',
-        title: 'Name',
-        state: 'on',
-        attributes: {destructive: false},
-      },
-      {id: 'Delete', title: 'Delete', attributes: {destructive: true}},
+      {id: 'Name', title: 'Name', state: 'on', titleColor: colors.text},
+      {id: 'Delete', title: 'Delete', titleColor: colors.danger},
     ]);
   });
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {contentColumn, GUTTER} from '../../theme';
 import {formatEditedTime} from '../../utils/dates';
 import {formatCount} from '../../utils/pluralize';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {useStore} from '../hooks/use_store';
 import Icon from '../icon';
 import Text from '../text';
@@ -25,6 +26,7 @@ const CharacterCounter = observer(function CharacterCounter({draft}) {
 
 function EditorStatus({draft}) {
   const {clock} = useStore();
+  useAnnouncement(draft.hasSaveFailed && 'Not saved');
   return (
     <View style={styles.status}>
       {draft.hasSaveFailed ? (

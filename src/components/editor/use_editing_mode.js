@@ -1,4 +1,5 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {Keyboard, Platform} from 'react-native';
 import {useSheets} from '../sheets/sheet_host';
 
 const createCaret = offset => ({start: offset, end: offset});
@@ -11,6 +12,18 @@ export function useEditingMode(draft, shouldStartEditing) {
   );
   const [isEditing, setIsEditing] = useState(shouldStartEditing);
   const caretOffset = useRef(null);
+
+  useEffect(() => {
+    if (!isEditing || Platform.OS !== 'android') {
+      return undefined;
+    }
+    // Android's back button hides the keyboard without blurring the input.
+    const subscription = Keyboard.addListener(
+      'keyboardDidHide',
+      Keyboard.dismiss,
+    );
+    return () => subscription.remove();
+  }, [isEditing]);
 
   const startEditing = useCallback(
     offset => {

@@ -15,6 +15,7 @@ import {
 } from '../../utils/text';
 import Button from '../button';
 import ColorGrid from '../color_grid';
+import FormMessage from '../form_message';
 import {useSingleFlight} from '../hooks/use_single_flight';
 import {useStore} from '../hooks/use_store';
 import Text from '../text';
@@ -83,15 +84,7 @@ function FolderForm({folder, initialName = '', onSaved}) {
           {countCharacters(cleanFolderName(name))}/{FOLDER_NAME_CHARACTER_LIMIT}
         </Text>
       </View>
-      {(error || hint) && (
-        <Text
-          role="alert"
-          variant="caption"
-          color={error ? 'danger' : 'secondaryText'}
-          style={styles.hint}>
-          {error || hint}
-        </Text>
-      )}
+      <FormMessage error={error} hint={hint} />
       <ColorGrid value={color} onChange={setColor} />
       <Button
         title={folder ? 'Save' : 'Create folder'}
@@ -115,5 +108,4 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   input: {flex: 1, minWidth: 0, minHeight: 56, padding: 0},
-  hint: {paddingHorizontal: 4},
 }));

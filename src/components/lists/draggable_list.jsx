@@ -16,7 +16,7 @@ function DraggableList({list, ...props}) {
     () => getListItems(rows, `:${clampedDropCount}`),
     [rows, clampedDropCount],
   );
-  useRowAnimation(list);
+  const animation = useRowAnimation(list);
 
   function handleDragEnd({from, to}) {
     if (from === to || !items[from]?.row) {
@@ -38,6 +38,7 @@ function DraggableList({list, ...props}) {
     <DraggableFlatList
       data={items}
       onDragEnd={handleDragEnd}
+      itemEnteringAnimation={animation?.entering}
       activationDistance={IDLE_ACTIVATION_DISTANCE}
       containerStyle={styles.container}
       style={styles.container}

@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {observer} from 'mobx-react-lite';
-import {Pressable, View} from 'react-native';
+import {Platform, Pressable, View} from 'react-native';
 import {
   createStyles,
   GUTTER,
@@ -16,6 +16,13 @@ import SwipeActions from './swipe_actions';
 // Shorter than the system's long press, so that lifting the finger from an
 // opened menu is not also a tap.
 const LONG_PRESS_DELAY_MS = 350;
+
+// On Android a scroll that starts before the drag renders cancels it midway.
+function getHandleProps(onDrag) {
+  return Platform.OS === 'android'
+    ? {onLongPress: onDrag, delayLongPress: 120}
+    : {onPressIn: onDrag};
+}
 
 function getMoveActions(list, row) {
   const move = offset => {
@@ -119,7 +126,7 @@ function ListRow({
             aria-hidden
             tabIndex={-1}
             testID="drag-handle"
-            onPressIn={onDrag}
+            {...getHandleProps(onDrag)}
             style={styles.handle}>
             <Icon icon={GripVertical} color="secondaryText" size={20} />
           </Pressable>

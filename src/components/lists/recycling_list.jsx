@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useMemo, useRef} from 'react';
+import {createContext, useContext, useMemo, useRef} from 'react';
+import Animated from 'react-native-reanimated';
 import {getListItems} from './list_items';
 import {useRowAnimation} from './use_row_animation';
 
@@ -9,20 +10,29 @@ const SCROLL_ANCHORING = {disabled: true};
 
 const getItemType = item => (item.row ? 'row' : 'section');
 
+const RowAnimationContext = createContext(null);
+
+function AnimatedCell(props) {
+  return <Animated.View {...props} {...useContext(RowAnimationContext)} />;
+}
+
 function RecyclingList({list, ...props}) {
   const listRef = useRef(null);
   const {rows} = list;
   const items = useMemo(() => getListItems(rows), [rows]);
-  useRowAnimation(list, listRef);
+  const animation = useRowAnimation(list, listRef);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      getItemType={getItemType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      {...props}
-    />
+    <RowAnimationContext value={animation}>
+      <FlashList
+        CellRendererComponent={AnimatedCell}
+        ref={listRef}
+        data={items}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        {...props}
+      />
+    </RowAnimationContext>
   );
 }
 

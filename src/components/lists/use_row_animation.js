@@ -1,19 +1,25 @@
 import {reaction} from 'mobx';
-import {useEffect} from 'react';
-import {LayoutAnimation} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useEffect, useState} from 'react';
+import {FadeIn, LinearTransition} from 'react-native-reanimated';
 
-const ROW_ANIMATION = LayoutAnimation.create(220, 'easeInEaseOut', 'opacity');
+const DURATION_MS = 220;
 
-/** Animates the insertion and removal of `list.rows`. Appended pages do not animate. */
+const ROW_ANIMATION = {
+  entering: FadeIn.duration(DURATION_MS),
+  layout: LinearTransition.duration(DURATION_MS),
+};
+
+/**
+ * Returns Reanimated's `{entering, layout}` while rows of `list` are inserted,
+ * removed or moved, and null otherwise: cells that scrolling mounts or recycles
+ * must not animate.
+ */
 export function useRowAnimation(list, flashListRef) {
-  const isMotionReduced = useReducedMotion();
+  const [animation, setAnimation] = useState(null);
 
   useEffect(() => {
-    if (isMotionReduced) {
-      return undefined;
-    }
-    return reaction(
+    let timer;
+    const stopReaction = reaction(
       () => list.rows,
       (rows, previousRows) => {
         const hasMovedRows = previousRows.some(
@@ -21,9 +27,17 @@ export function useRowAnimation(list, flashListRef) {
         );
         if (hasMovedRows && !list.isReordering) {
           flashListRef?.current?.prepareForLayoutAnimationRender();
-          LayoutAnimation.configureNext(ROW_ANIMATION);
+          setAnimation(ROW_ANIMATION);
+          clearTimeout(timer);
+          timer = setTimeout(() => setAnimation(null), 2 * DURATION_MS);
         }
       },
     );
-  }, [list, flashListRef, isMotionReduced]);
+    return () => {
+      stopReaction();
+      clearTimeout(timer);
+    };
+  }, [list, flashListRef]);
+
+  return animation;
 }

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {THEMES} from '../../theme';
 import {VIEWER_COLORS} from '../../theme/photos';
 import Checkmark from '../checkmark';
@@ -14,7 +15,8 @@ const TABLET_TILE_SIZE = 160;
 const TILE_GAP = 2;
 
 function useTileSize() {
-  const {width} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - insets.left - insets.right;
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
     Math.floor(width / TABLET_TILE_SIZE),

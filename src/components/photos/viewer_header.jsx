@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {VIEWER_COLORS} from '../../theme/photos';
 import {HEADER_MAX_FONT_SCALE} from '../header/header_button';
+import {useAnnouncement} from '../hooks/use_announcement';
 import Text from '../text';
 
 /**
@@ -10,13 +11,13 @@ import Text from '../text';
  */
 export default function ViewerHeader({title, left, right}) {
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <View style={[styles.bar, {paddingTop: insets.top}]}>
       <View style={styles.row}>
         <View style={styles.left}>{left}</View>
         <Text
           role="heading"
-          aria-live="polite"
           variant="headline"
           numberOfLines={1}
           maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}

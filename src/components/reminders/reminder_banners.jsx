@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, radius, touchTarget, useTheme} from '../../theme';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {useStore} from '../hooks/use_store';
 import Icon from '../icon';
 import Text from '../text';
@@ -14,6 +15,7 @@ const WARNING_COLORS = {background: 'accentTint', foreground: 'accentText'};
 function Banner({icon, isDanger, message, actionTitle, onPress}) {
   const {colors} = useTheme();
   const {background, foreground} = isDanger ? DANGER_COLORS : WARNING_COLORS;
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}]}>
       <View style={styles.content}>

@@ -1,16 +1,15 @@
 import dayjs from 'dayjs';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {formatFireAt} from '../../utils/recurrence';
 import {MAX_REMINDERS_PER_NOTE} from '../../utils/reminder_input';
 import {getStartHint} from '../../utils/reminder_labels';
 import Button from '../button';
 import Card from '../card';
+import FormMessage from '../form_message';
 import {useSingleFlight} from '../hooks/use_single_flight';
 import {useStore} from '../hooks/use_store';
 import Sheet from '../sheets/sheet';
-import Text from '../text';
 import ReminderBanners from './reminder_banners';
 import ReminderCell from './reminder_cell';
 import ReminderForm from './reminder_form';
@@ -27,7 +26,6 @@ function ReminderSheet({draft}) {
   const [input, setInput] = useState(createInitialInput);
   const [error, setError] = useState(null);
   const newReminder = {fireAt: formatFireAt(input.date), repeat: input.repeat};
-  const message = error ?? getStartHint(newReminder, Date.now(), clock);
   const hasReminders = reminders.length > 0;
 
   function handleInputChange(value) {
@@ -54,15 +52,10 @@ function ReminderSheet({draft}) {
       }
       footer={
         <>
-          {message && (
-            <Text
-              role="alert"
-              variant="caption"
-              color={error ? 'danger' : 'secondaryText'}
-              style={styles.message}>
-              {message}
-            </Text>
-          )}
+          <FormMessage
+            error={error}
+            hint={getStartHint(newReminder, Date.now(), clock)}
+          />
           <Button title="Add reminder" onPress={handleAdd} />
         </>
       }>
@@ -88,5 +81,3 @@ function ReminderSheet({draft}) {
 }
 
 export default observer(ReminderSheet);
-
-const styles = StyleSheet.create({message: {paddingHorizontal: 4}});

@@ -1,11 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {observer} from 'mobx-react-lite';
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {formatCount} from '../../utils/pluralize';
 import {ellipsizeText} from '../../utils/text';
 import EmptyState, {FailureState} from '../empty_state';
+import {useAnnouncement} from '../hooks/use_announcement';
 import ResultList from './result_list';
 
 const QUOTED_QUERY_CHARACTER_LIMIT = 40;
@@ -40,13 +39,9 @@ function SearchResults({session, folder}) {
   const {result} = session;
   const matchCount = result?.noteSequences?.length;
 
-  useEffect(() => {
-    if (matchCount !== undefined) {
-      AccessibilityInfo.announceForAccessibility(
-        `${formatCount(matchCount, 'note')} found`,
-      );
-    }
-  }, [matchCount]);
+  useAnnouncement(
+    matchCount !== undefined && `${formatCount(matchCount, 'note')} found`,
+  );
 
   if (session.hasFailed) {
     return (

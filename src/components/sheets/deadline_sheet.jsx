@@ -50,20 +50,33 @@ function DeadlineSheet({draft, close}) {
     );
   }
 
+  // A calendar always highlights a day, and reports only a change from it.
+  const footerButtons = deadline
+    ? [
+        {
+          title: 'Clear',
+          variant: 'secondary',
+          onPress: () => chooseDeadline(null),
+        },
+        {title: 'Done', onPress: () => close()},
+      ]
+    : [
+        {title: 'Cancel', variant: 'secondary', onPress: () => close()},
+        {
+          title: 'Set for today',
+          onPress: () => chooseDeadline(toDeadline(now)),
+        },
+      ];
+
   return (
     <Sheet
       title="Deadline"
       detail={deadline && getDeadlineLabel(deadline, now)}
       footer={
         <View style={styles.row}>
-          <Button
-            title="Clear"
-            variant="secondary"
-            disabled={!deadline}
-            onPress={() => chooseDeadline(null)}
-            style={styles.button}
-          />
-          <Button title="Done" onPress={() => close()} style={styles.button} />
+          {footerButtons.map(button => (
+            <Button key={button.title} {...button} style={styles.button} />
+          ))}
         </View>
       }>
       <View role="radiogroup" aria-label="Quick choices" style={styles.row}>
@@ -96,5 +109,5 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   selectedChoice: {backgroundColor: colors.accentTint},
-  button: {flex: 1},
+  button: {flexGrow: 1, flexBasis: 120, paddingHorizontal: 12},
 }));

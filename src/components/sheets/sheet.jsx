@@ -1,7 +1,7 @@
 import {useContext, useEffect} from 'react';
 import {View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
-import {createStyles, GUTTER, radius} from '../../theme';
+import {createStyles, GUTTER, radius, useTheme} from '../../theme';
 import {useBackHandler} from '../hooks/use_back_handler';
 import Text from '../text';
 import {OpenSheetContext} from './sheet_host';
@@ -21,6 +21,7 @@ export default function Sheet({
   children,
 }) {
   const styles = useStyles();
+  const {isDark} = useTheme();
   const {sheetRef, close, handleClosed} = useContext(OpenSheetContext);
 
   useEffect(() => {
@@ -38,7 +39,7 @@ export default function Sheet({
       gestureEnabled
       closeOnPressBack={false}
       disableElevation
-      defaultOverlayOpacity={0.45}
+      defaultOverlayOpacity={isDark ? 0.7 : 0.45}
       backdropProps={{role: 'button', 'aria-label': 'Close'}}
       containerStyle={styles.container}
       indicatorStyle={styles.indicator}
@@ -46,6 +47,8 @@ export default function Sheet({
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
+        collapsable={false}
         aria-label={label ?? title}
         onAccessibilityEscape={() => close()}
         style={styles.dialog}>

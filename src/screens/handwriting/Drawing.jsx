@@ -70,18 +70,14 @@ function DrawingScreen({navigation, route}) {
     });
   }, [navigation, drawing, closeCanvas]);
 
-  const safeAreaStyle = {
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom: Math.max(insets.bottom, 12),
-  };
+  const paddingBottom = Math.max(insets.bottom, 12);
   const toolCardWidth = getToolCardWidth(
     isLandscape ? windowSize.width / 2 : windowSize.width,
   );
 
   return (
     <View
-      style={[styles.screen, isLandscape && styles.landscape, safeAreaStyle]}>
+      style={[styles.screen, isLandscape && styles.landscape, {paddingBottom}]}>
       <View
         testID="page-area"
         onLayout={event => setPageSize(fitPage(event.nativeEvent.layout))}

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect, useState} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDraft} from '../../components/hooks/use_draft';
 import PhotoGrid from '../../components/photos/photo_grid';
 import PhotoPager from '../../components/photos/photo_pager';
@@ -15,6 +15,7 @@ export const PHOTO_VIEWER_SCREEN_OPTIONS = {
   // The back swipe would compete with paging.
   gestureEnabled: false,
   headerShown: false,
+  statusBarStyle: 'light',
 };
 
 function createSelection(selectedId) {
@@ -51,9 +52,11 @@ function PhotoViewerScreen({navigation, route}) {
 
   return (
     <ThemeContext value={THEMES.dark}>
-      <StatusBar barStyle="light-content" />
       {!isEmpty && (
-        <View onAccessibilityEscape={close} style={styles.screen}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={close}
+          style={styles.screen}>
           {selection.isActive ? (
             <PhotoGrid
               photos={photos}

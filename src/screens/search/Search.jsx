@@ -11,8 +11,6 @@ import SearchResults from '../../components/search/search_results';
 import SearchSession from '../../stores/models/SearchSession';
 import {contentColumn} from '../../theme';
 
-const SAFE_AREA_EDGES = ['top', 'left', 'right'];
-
 function SearchScreen({navigation, route}) {
   const services = useServices();
   const {folders} = useStore();
@@ -27,7 +25,7 @@ function SearchScreen({navigation, route}) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView edges={SAFE_AREA_EDGES} style={styles.column}>
+      <SafeAreaView edges={['top']} style={styles.column}>
         <SearchBar
           session={session}
           folder={folder}

@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import BackButton from '../../components/header/back_button';
 import {useTheme} from '../../theme';
 import EditorScreen from '../editor/Editor';
@@ -25,9 +27,20 @@ const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = {
   title: '',
   headerBackVisible: false,
+  headerLeftBackgroundVisible: false,
+  headerRightBackgroundVisible: false,
   headerShadowVisible: false,
   headerTitleAlign: 'center',
 };
+
+// In landscape, a notch or Android's buttons are at the sides.
+function renderScreenLayout({children}) {
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.screen}>
+      {children}
+    </SafeAreaView>
+  );
+}
 
 function getBackOptions(title) {
   return {headerLeft: () => <BackButton title={title} />};
@@ -63,9 +76,19 @@ export default function RootStack() {
       theme={navigationTheme}
       documentTitle={{enabled: false}}
       onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          ...SCREEN_OPTIONS,
+          statusBarStyle: theme.isDark ? 'light' : 'dark',
+        }}>
         <Stack.Screen name="Folders" component={FoldersScreen} />
-        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen
+          name="Notes"
+          component={NotesScreen}
+          // A full-screen back swipe would compete with closing a swiped row.
+          options={{fullScreenGestureEnabled: false}}
+        />
         <Stack.Screen
           name="Editor"
           component={EditorScreen}
@@ -100,3 +123,5 @@ export default function RootStack() {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({screen: {flex: 1}});
