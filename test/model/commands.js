@@ -37,7 +37,7 @@ function createNoteCommand(change) {
       return;
     }
     const {draft, closeDraft} = await openDraft(app.store, {noteId: note.id});
-    const values = await change({app, draft, note, ...input});
+    const values = await change({draft, note, ...input});
     if (await draft.save()) {
       await closeDraft();
     } else {
@@ -202,7 +202,7 @@ export const COMMANDS = {
     return {photoCount: note.photoCount + 1};
   }),
 
-  addOrRemoveReminder: createNoteCommand(async ({app, draft, note, value}) => {
+  addOrRemoveReminder: createNoteCommand(async ({draft, note, value}) => {
     if (value % 4 === 0 && note.reminders.length > 0) {
       await draft.reminders.remove(draft.reminders.rows[0].id);
       return {reminders: note.reminders.slice(1)};
@@ -211,7 +211,7 @@ export const COMMANDS = {
       fireAt: formatFireAt(dayjs().add(1 + (value % 50), 'hour')),
       repeat: pickItem(['none', 'daily', 'monthly'], value),
     };
-    await app.store.reminders.addReminder(draft.reminders, reminder);
+    await draft.reminders.add(reminder);
     return {reminders: [...note.reminders, reminder]};
   }),
 
