@@ -65,6 +65,8 @@ describe('the camera button', () => {
 });
 
 test('the viewer opens on the photo that was pressed', async () => {
+  // The gallery passes hook dependencies, which Reanimated ignores with a warning.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const {services} = await renderApp();
   services.photoPicker.images = createImages(7);
   await press('New note');

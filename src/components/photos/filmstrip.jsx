@@ -11,22 +11,28 @@ const FRAME_SIZE = 52;
 export default function Filmstrip({rows, index, onSelect}) {
   const styles = useStyles();
   const scrollView = useRef(null);
+  const hasLayout = useRef(false);
   const {width} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const x = Math.max(0, GUTTER + (index + 0.5) * FRAME_SIZE - width / 2);
 
   useEffect(() => {
-    scrollView.current.scrollTo({x, animated: !isMotionReduced});
+    if (hasLayout.current) {
+      scrollView.current.scrollTo({x, animated: !isMotionReduced});
+    }
   }, [x, isMotionReduced]);
+
+  function handleContentSizeChange() {
+    hasLayout.current = true;
+    scrollView.current?.scrollTo({x, animated: false});
+  }
 
   return (
     <ScrollView
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() =>
-        scrollView.current?.scrollTo({x, animated: false})
-      }
+      onContentSizeChange={handleContentSizeChange}
       style={styles.filmstrip}
       contentContainerStyle={styles.frames}>
       {rows.map((photo, photoIndex) => (

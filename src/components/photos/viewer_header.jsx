@@ -5,6 +5,9 @@ import {HEADER_MAX_FONT_SCALE} from '../header/header_button';
 import {useAnnouncement} from '../hooks/use_announcement';
 import Text from '../text';
 
+// Equal sides centre the title; a wider button moves it aside.
+const SIDE_WIDTH = 92;
+
 /**
  * The viewer's top bar. The native navigation bar follows the app's theme and
  * cannot fade with a gesture.
@@ -38,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 6,
   },
-  left: {flex: 1, flexDirection: 'row'},
-  right: {flex: 1, flexDirection: 'row', justifyContent: 'flex-end'},
-  title: {fontVariant: ['tabular-nums']},
+  left: {minWidth: SIDE_WIDTH, alignItems: 'flex-start'},
+  right: {minWidth: SIDE_WIDTH, alignItems: 'flex-end'},
+  title: {flex: 1, textAlign: 'center', fontVariant: ['tabular-nums']},
 });
