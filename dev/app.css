@@ -42,7 +42,7 @@ body.framed > div[style*='safe-area-inset'] {
 }
 
 /* A phone's navigation bar has side margins. */
-div:has(> div > h1[aria-level='1']:empty),
+div:has(> div > h1[aria-level='1']),
 div:has(> div > [aria-label^='Folder: ']) {
   margin-inline: 4px;
 }

@@ -32,6 +32,12 @@ const RootStore = types
     /** A link that the navigator has not opened yet. */
     pendingLink: null,
   }))
+  .views(self => ({
+    /** Changes whenever data that a list shows may have changed. */
+    get revision() {
+      return getEnv(self).writer.revision + self.reminders.revision;
+    },
+  }))
   .actions(self => {
     const {database} = getEnv(self);
     let startPromise = null;

@@ -1,15 +1,17 @@
-import {compareStructural} from 'mobx';
+import {compareShallow, compareStructural} from 'mobx';
 
 /**
  * Returns `rows` with each unchanged row replaced by its object from
- * `previousRows`, so that list cells skip re-rendering.
+ * `previousRows`, so that list cells skip re-rendering, or `previousRows`
+ * itself if nothing changed.
  */
 export function reuseUnchangedRows(rows, previousRows) {
   const previousRowsById = new Map(previousRows.map(row => [row.id, row]));
-  return rows.map(row => {
+  const nextRows = rows.map(row => {
     const previousRow = previousRowsById.get(row.id);
     return compareStructural(row, previousRow) ? previousRow : row;
   });
+  return compareShallow(nextRows, previousRows) ? previousRows : nextRows;
 }
 
 /**

@@ -212,7 +212,11 @@ export const COMMANDS = {
       repeat: pickItem(['none', 'daily', 'monthly'], value),
     };
     await draft.reminders.add(reminder);
-    return {reminders: [...note.reminders, reminder]};
+    const isDuplicate = note.reminders.some(
+      ({fireAt, repeat}) =>
+        fireAt === reminder.fireAt && repeat === reminder.repeat,
+    );
+    return isDuplicate ? {} : {reminders: [...note.reminders, reminder]};
   }),
 
   async toggleBadge(app, model, {isFailing}) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {resolveLink} from '../../src/screens/stacks/linking';
-import {addFolder, addNote, startStore} from '../support/store';
+import {addFolder, addNote, openDraft, startStore} from '../support/store';
 import {installFakeClock} from '../support/timers';
 
 installFakeClock();
@@ -82,6 +82,16 @@ test('text for an unknown folder is kept, in the folder last written in', async 
   const draft = await resolveDraft('jotfold://new?folder=unknown&text=Milk');
 
   expect(draft).toMatchObject({body: 'Milk', folder: {id: folderId}});
+});
+
+test('a link that arrives during the note’s deletion leaves no editable note', async () => {
+  const resolution = resolveLink(store, `jotfold://note/${noteId}`);
+  await store.notes.deleteNotes([noteId]);
+  await resolution;
+
+  const {draft} = await openDraft(store, {noteId});
+
+  expect(draft.loadState).toBe('missing');
 });
 
 test('a 1 MB text is refused with a message', async () => {

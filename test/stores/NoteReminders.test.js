@@ -55,11 +55,20 @@ test('a time that passes during the permission prompt is rejected', async () => 
 });
 
 test('the eleventh reminder is not stored', async () => {
-  for (let index = 0; index < 11; index += 1) {
-    await draft.reminders.add(TOMORROW);
+  for (let day = 11; day <= 21; day += 1) {
+    await draft.reminders.add({...TOMORROW, fireAt: `2027-01-${day}T09:00`});
   }
 
   expect(draft.reminders.count).toBe(10);
+});
+
+test('adding the same reminder twice stores it once', async () => {
+  await draft.reminders.add(TOMORROW);
+
+  const error = await draft.reminders.add(TOMORROW);
+
+  expect(error).toBe('This note already has that reminder.');
+  expect(draft.reminders.count).toBe(1);
 });
 
 test('a failed write returns a message and schedules nothing', async () => {

@@ -194,3 +194,12 @@ test('a save does not bring back a note that was deleted meanwhile', async () =>
 
   expect(await getStoredBody()).toBeUndefined();
 });
+
+test('a clock that is set back does not hold up the autosave', async () => {
+  draft.setBody('Milk');
+  jest.setSystemTime(new Date(2020, 0, 1));
+
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await getStoredBody()).toBe('Milk');
+});

@@ -7,15 +7,13 @@ import HeaderButton from './header_button';
  * Shows `options` in the navigation bar or, in select mode, the select mode's
  * buttons. The caller is an observer, and memoizes `options`.
  */
-export function useSelectionHeader({
-  selection,
-  itemCount,
-  onSelectAll,
-  options,
-}) {
+export function useSelectionHeader({list, itemCount, options}) {
   const navigation = useNavigation();
+  const {selection} = list;
   const {isActive} = selection;
   const isAllSelected = selection.count >= itemCount;
+  // The count moves to the bar once the large title has scrolled away.
+  const title = isActive && list.isScrolled ? selection.title : '';
 
   useBackHandler(isActive, selection.stop);
 
@@ -28,12 +26,12 @@ export function useSelectionHeader({
             onPress={() => selection.setIds([])}
           />
         ) : (
-          <HeaderButton title="Select all" onPress={() => onSelectAll()} />
+          <HeaderButton title="Select all" onPress={() => list.selectAll()} />
         ),
       headerRight: () => (
         <HeaderButton title="Done" isBold onPress={() => selection.stop()} />
       ),
     };
-    navigation.setOptions(isActive ? selectionOptions : options);
-  }, [navigation, selection, isActive, isAllSelected, onSelectAll, options]);
+    navigation.setOptions({...(isActive ? selectionOptions : options), title});
+  }, [navigation, list, selection, isActive, isAllSelected, options, title]);
 }

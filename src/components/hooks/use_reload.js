@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useEffect} from 'react';
-import {useServices} from './use_store';
+import {useStore} from './use_store';
 
 /**
  * Calls `reload` on mount and after each commit. While the screen is covered,
@@ -9,15 +9,15 @@ import {useServices} from './use_store';
  */
 export function useReload(reload) {
   const navigation = useNavigation();
-  const {writer} = useServices();
+  const store = useStore();
 
   useEffect(() => {
     let isVisible = navigation.isFocused();
     let loadedRevision = null;
 
     function reloadIfStale() {
-      if (isVisible && loadedRevision !== writer.revision) {
-        loadedRevision = writer.revision;
+      if (isVisible && loadedRevision !== store.revision) {
+        loadedRevision = store.revision;
         reload();
       }
     }
@@ -29,7 +29,7 @@ export function useReload(reload) {
 
     reloadIfStale();
     const subscriptions = [
-      reaction(() => writer.revision, reloadIfStale),
+      reaction(() => store.revision, reloadIfStale),
       navigation.addListener('focus', () => setVisible(true)),
       navigation.addListener('blur', () => setVisible(false)),
       // A back swipe uncovers the screen before it gains focus.
@@ -38,5 +38,5 @@ export function useReload(reload) {
       ),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [navigation, writer, reload]);
+  }, [navigation, store, reload]);
 }

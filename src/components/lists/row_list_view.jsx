@@ -45,6 +45,19 @@ function RowListView({list, sort, Cell, header, emptyState, ...listProps}) {
     [list],
   );
 
+  const handleViewableItemsChanged = useCallback(
+    ({viewableItems}) => {
+      const indexes = viewableItems.flatMap(({item}) => item?.rowIndex ?? []);
+      if (indexes.length > 0) {
+        list.setVisibleRange({
+          firstIndex: Math.min(...indexes),
+          lastIndex: Math.max(...indexes),
+        });
+      }
+    },
+    [list],
+  );
+
   const headerView = <View style={styles.header}>{header}</View>;
 
   function renderContent() {
@@ -78,6 +91,7 @@ function RowListView({list, sort, Cell, header, emptyState, ...listProps}) {
         ListHeaderComponent={headerView}
         contentContainerStyle={{paddingBottom}}
         onScrollBeginDrag={() => openRowRef.current?.close()}
+        onViewableItemsChanged={handleViewableItemsChanged}
         onEndReachedThreshold={2}
         {...listProps}
       />

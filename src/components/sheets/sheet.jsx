@@ -1,5 +1,5 @@
-import {useContext, useEffect} from 'react';
-import {View} from 'react-native';
+import {useContext, useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {createStyles, GUTTER, radius, useTheme} from '../../theme';
 import {useBackHandler} from '../hooks/use_back_handler';
@@ -7,6 +7,10 @@ import Text from '../text';
 import {OpenSheetContext} from './sheet_host';
 
 const SHEET_MAX_WIDTH = 560;
+
+// A rising sheet ignores taps, so that the second tap of a double tap neither
+// dismisses it nor lands on its confirm button.
+const OPENING_DURATION_MS = 300;
 
 /**
  * The frame of a component shown with `showSheet`. `children` scroll; `header`
@@ -24,8 +28,12 @@ export default function Sheet({
   const {isDark} = useTheme();
   const {sheetRef, close, handleClosed} = useContext(OpenSheetContext);
 
+  const [isOpening, setIsOpening] = useState(true);
+
   useEffect(() => {
     sheetRef.current.show();
+    const timer = setTimeout(() => setIsOpening(false), OPENING_DURATION_MS);
+    return () => clearTimeout(timer);
   }, [sheetRef]);
   // The library adds a back handler on each layout and removes only the last, so
   // it is patched to add none when closeOnPressBack is false.
@@ -38,6 +46,7 @@ export default function Sheet({
       isModal={false}
       gestureEnabled
       closeOnPressBack={false}
+      closeOnTouchBackdrop={!isOpening}
       disableElevation
       defaultOverlayOpacity={isDark ? 0.7 : 0.45}
       backdropProps={{role: 'button', 'aria-label': 'Close'}}
@@ -72,6 +81,9 @@ export default function Sheet({
           {children}
         </ScrollView>
         {footer && <View style={styles.section}>{footer}</View>}
+        {isOpening && (
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        )}
       </View>
     </ActionSheet>
   );

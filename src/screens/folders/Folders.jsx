@@ -1,7 +1,7 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import ActionBar from '../../components/action_bar';
 import CaptureBar from '../../components/capture_bar';
@@ -25,7 +25,6 @@ import RowListView from '../../components/lists/row_list_view';
 import {SearchButton} from '../../components/search_field';
 import FolderSheet from '../../components/sheets/folder_sheet';
 import {useSheets} from '../../components/sheets/sheet_host';
-import {formatNumber} from '../../utils/pluralize';
 import {FOLDER_SORTS} from '../../utils/sort_orders';
 
 const FolderHeaderActions = observer(function FolderHeaderActions() {
@@ -88,9 +87,8 @@ function FoldersScreen() {
 
   useReload(list.load);
   useSelectionHeader({
-    selection,
+    list,
     itemCount: list.rows.length,
-    onSelectAll: list.selectAll,
     options: useMemo(
       () => ({
         headerLeft: () => (
@@ -106,28 +104,9 @@ function FoldersScreen() {
     ),
   });
 
-  const handleViewableItemsChanged = useCallback(
-    ({viewableItems}) => {
-      const indexes = viewableItems.flatMap(({item}) => item.rowIndex ?? []);
-      if (indexes.length > 0) {
-        list.setVisibleRange({
-          firstIndex: Math.min(...indexes),
-          lastIndex: Math.max(...indexes),
-        });
-      }
-    },
-    [list],
-  );
-
   const header = (
     <>
-      <LargeTitle
-        title={
-          selection.isActive
-            ? `${formatNumber(selection.count)} selected`
-            : 'Folders'
-        }
-      />
+      <LargeTitle title={selection.isActive ? selection.title : 'Folders'} />
       {list.rows.length > 0 && (
         <SearchButton
           disabled={selection.isActive}
@@ -155,7 +134,6 @@ function FoldersScreen() {
             onPress: () => showSheet(FolderSheet),
           },
         }}
-        onViewableItemsChanged={handleViewableItemsChanged}
       />
       {selection.isActive ? (
         <FolderActionBar />

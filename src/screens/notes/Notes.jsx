@@ -19,7 +19,7 @@ import IconButton from '../../components/icon_button';
 import {NoteIllustration} from '../../components/illustrations';
 import RowListView from '../../components/lists/row_list_view';
 import NoteActionBar from '../../components/notes/note_action_bar';
-import {formatCount, formatNumber} from '../../utils/pluralize';
+import {formatCount} from '../../utils/pluralize';
 import {NOTE_SORTS} from '../../utils/sort_orders';
 
 const NoteHeaderActions = observer(function NoteHeaderActions({list}) {
@@ -48,7 +48,7 @@ const NoteHeaderActions = observer(function NoteHeaderActions({list}) {
 const NoteListTitle = observer(function NoteListTitle({list}) {
   const {folder, selection} = list;
   if (selection.isActive) {
-    return <LargeTitle title={`${formatNumber(selection.count)} selected`} />;
+    return <LargeTitle title={selection.title} />;
   }
   return (
     folder && (
@@ -69,9 +69,8 @@ function NotesScreen({navigation, route}) {
 
   useReload(list.load);
   useSelectionHeader({
-    selection,
+    list,
     itemCount: folder?.noteCount,
-    onSelectAll: list.selectAll,
     options: useMemo(
       () => ({
         headerLeft: () => <BackButton title="Folders" />,

@@ -15,7 +15,6 @@ const FolderList = RowList.named('FolderList')
   .volatile(() => ({
     captureFolder: null,
     titlesByFolderId: observable.map([], {deep: false}),
-    visibleRange: {firstIndex: 0, lastIndex: 6},
   }))
   .views(self => ({
     get orderScope() {

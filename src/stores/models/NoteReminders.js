@@ -43,7 +43,13 @@ const NoteReminders = types
     const {database, rootStore, toast} = getEnv(self);
 
     function getInputError(reminder) {
-      return getReminderError(reminder, self.count, Date.now());
+      const isDuplicate = self.rows.some(
+        row => row.fireAt === reminder.fireAt && row.repeat === reminder.repeat,
+      );
+      return (
+        getReminderError(reminder, self.count, Date.now()) ??
+        (isDuplicate ? 'This note already has that reminder.' : null)
+      );
     }
 
     return {

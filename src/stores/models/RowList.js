@@ -17,7 +17,12 @@ const RowList = types
     selection: types.optional(Selection, {}),
     isReordering: false,
   })
-  .volatile(() => ({rows: []}))
+  .volatile(() => ({rows: [], visibleRange: {firstIndex: 0, lastIndex: 6}}))
+  .views(self => ({
+    get isScrolled() {
+      return self.visibleRange.firstIndex > 0;
+    },
+  }))
   .actions(self => {
     const {database, writer} = getEnv(self);
     const requestLoad = createSerialRunner(triggers => self.runLoad(triggers));
@@ -36,6 +41,10 @@ const RowList = types
           self.loadState = 'failed';
         }
       }),
+
+      setVisibleRange(visibleRange) {
+        self.visibleRange = visibleRange;
+      },
 
       /** Moves a row in the manual order, no further than the pinned boundary. */
       reorderRow: flow(function* (fromIndex, requestedIndex) {

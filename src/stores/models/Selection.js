@@ -1,4 +1,5 @@
 import {types} from 'mobx-state-tree';
+import {formatNumber} from '../../utils/pluralize';
 
 /** A list's select mode and selected ids. */
 const Selection = types
@@ -7,6 +8,9 @@ const Selection = types
   .views(self => ({
     get count() {
       return self.ids.size;
+    },
+    get title() {
+      return `${formatNumber(self.count)} selected`;
     },
   }))
   .actions(self => ({
