@@ -12,8 +12,14 @@ const getItemType = item => (item.row ? 'row' : 'section');
 
 const RowAnimationContext = createContext(null);
 
-function AnimatedCell(props) {
-  return <Animated.View {...props} {...useContext(RowAnimationContext)} />;
+function AnimatedCell({children, ...props}) {
+  const animation = useContext(RowAnimationContext);
+  return (
+    <Animated.View {...props} layout={animation?.layout}>
+      {/* FlashList sets the cell's own opacity. */}
+      <Animated.View entering={animation?.entering}>{children}</Animated.View>
+    </Animated.View>
+  );
 }
 
 function RecyclingList({list, ...props}) {

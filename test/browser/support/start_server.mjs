@@ -9,6 +9,9 @@ export default async function startServer() {
   const server = await createServer({
     configFile: fileURLToPath(configUrl),
     logLevel: 'warn',
+    // A dependency missing from a stale cache would reload a page under test.
+    cacheDir: '../node_modules/.vite/test',
+    optimizeDeps: {force: true},
     server: {port: 0, watch: null},
   });
   await server.listen();
