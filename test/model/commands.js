@@ -92,7 +92,7 @@ async function captureNote(app, model, {index, value}) {
   });
 }
 
-async function listNoteIds({database}) {
+async function listNewestNoteIds({database}) {
   const rows = await database.executeQuery(
     'SELECT id FROM notes ORDER BY sequence DESC',
   );
@@ -148,7 +148,7 @@ export const COMMANDS = {
     async ({app, model, folder, notes, noteIds, isFailing}) => {
       await app.store.notes.duplicateNotes(noteIds, folder.id);
       if (!isFailing) {
-        const newestIds = await listNoteIds(app.services);
+        const newestIds = await listNewestNoteIds(app.services);
         model.notes.push(
           ...notes.map((note, index) => ({
             ...note,

@@ -1,9 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {createImages, flushPromises} from '../support/photos';
+import {createImages} from '../support/photos';
 import {renderApp} from '../support/render';
+import {flushPromises} from '../support/timers';
 
-async function press(name) {
+async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', {name}));
   await act(flushPromises);
 }
@@ -18,7 +19,7 @@ async function endTransition() {
 async function pressCameraButton(pickerStatus) {
   const {services} = await renderApp();
   services.photoPicker.status = pickerStatus;
-  await press('New photo note');
+  await pressButton('New photo note');
   return services;
 }
 
@@ -69,11 +70,11 @@ test('the viewer opens on the photo that was pressed', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const {services} = await renderApp();
   services.photoPicker.images = createImages(7);
-  await press('New note');
+  await pressButton('New note');
   const [[libraryItem]] = screen.getByLabelText('Photos').props.sections;
   await act(libraryItem.onPress);
 
-  await press('Photo 2 of 7');
+  await pressButton('Photo 2 of 7');
 
   expect(screen.getByText('2 of 7')).toBeOnTheScreen();
 });

@@ -2,9 +2,9 @@ import {getNote} from '../../src/database/notes';
 import {
   addFolder,
   addNote,
+  editNote,
   listFolders,
   listNotes,
-  openDraft,
   startStore,
 } from '../support/store';
 import {advanceOneMinute, installFakeClock} from '../support/timers';
@@ -34,9 +34,7 @@ async function listCounts() {
 
 async function addEmptyNote() {
   const noteId = await addNote(store, {folderId: sourceId});
-  const {draft, closeDraft} = await openDraft(store, {noteId});
-  draft.setBody('');
-  await closeDraft();
+  await editNote(store, noteId, '');
   return noteId;
 }
 

@@ -3,8 +3,8 @@ import {getLeastUsedColor, hasFolderNamed} from '../../src/utils/folder_names';
 import {
   addFolder,
   addNote,
+  editNote,
   listFolders,
-  openDraft,
   openNoteList,
   startStore,
 } from '../support/store';
@@ -119,19 +119,13 @@ describe('a folder counts as updated', () => {
     await addFolders('Newest');
   });
 
-  async function editNote() {
-    const {draft, closeDraft} = await openDraft(store, {noteId});
-    draft.setBody('Edited');
-    await closeDraft();
-  }
-
   test.each([
     [
       'it is edited',
       () => store.folders.editFolder(oldId, {name: 'Old', color: 'red'}),
     ],
     ['a note is added', () => addNote(store, {folderId: oldId})],
-    ['a note is edited', editNote],
+    ['a note is edited', () => editNote(store, noteId, 'Edited')],
     ['a note is deleted', () => store.notes.deleteNotes([noteId])],
   ])('when %s', async (_, change) => {
     await change();

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import {listNotePage} from '../../src/database/note_lists';
 import {buildNoteInsert} from '../../src/database/notes';
 import {NOTE_SORTS} from '../../src/utils/sort_orders';
+import {listQueryPlanSteps} from '../support/database';
+import {failCall} from '../support/interception';
 import {
   addFolder,
   addNote,
@@ -92,14 +94,12 @@ test.each(SORTS)(
 
 test.each(SORTS)('an index serves the sort by $key, $dir', async sort => {
   const {database} = (await startStore()).services;
-  const executeQuery = jest.spyOn(database, 'executeQuery');
 
-  await listNotePage(database, {folderId: 'any', sort, limit: 50});
-
-  const planSteps = executeQuery.mock.calls.flatMap(([sql, parameters]) =>
-    database.executeStatement(`EXPLAIN QUERY PLAN ${sql}`, parameters),
+  const steps = await listQueryPlanSteps(database, () =>
+    listNotePage(database, {folderId: 'any', sort, limit: 50}),
   );
-  expect(planSteps.map(step => step.detail).join()).not.toMatch(/SCAN|TEMP/);
+
+  expect(steps.join()).not.toMatch(/SCAN|TEMP/);
 });
 
 describe('a folder of 120 notes', () => {
@@ -191,17 +191,26 @@ test.each(['asc', 'desc'])(
   },
 );
 
-test('a failed read is reported, and a retry recovers', async () => {
-  const {list, services} = await createFolderWithNotes(
-    fc.sample(noteValues, 1),
-  );
-  jest
-    .spyOn(services.database, 'executeQuery')
-    .mockRejectedValueOnce(new Error());
+describe('after a failed read', () => {
+  let list;
 
-  await list.load();
-  const stateAfterFailure = list.loadState;
-  await list.load();
+  beforeEach(async () => {
+    const {store, services, notes} = await createFolderWithNotes(
+      fc.sample(noteValues, 1),
+    );
+    await store.sync('commit');
+    list = store.notes.createList(notes[0].folderId);
+    failCall(services.database, 'executeQuery');
+    await list.load();
+  });
 
-  expect([stateAfterFailure, list.loadState]).toEqual(['failed', 'ready']);
+  test('the list reports the failure', () => {
+    expect(list.loadState).toBe('failed');
+  });
+
+  test('a retry recovers', async () => {
+    await list.load();
+
+    expect(list.loadState).toBe('ready');
+  });
 });

@@ -5,11 +5,6 @@ import {formatFireAt} from '../../src/utils/recurrence';
 import FakeReminderScheduler from '../fakes/FakeReminderScheduler';
 import {addFolder, startStore} from './store';
 
-/** Sets the fake clock to the local time `localTime` (YYYY-MM-DDTHH:mm). */
-export function setLocalTime(localTime) {
-  jest.setSystemTime(new Date(localTime));
-}
-
 /** Moves the fake clock to `localTime`, delivering each request when it is due. */
 export async function advanceTo(scheduler, localTime) {
   const endTime = new Date(localTime).getTime();

@@ -25,13 +25,6 @@ export function readPhotoFiles({fileStorage}, draft) {
   return draft.photos.rows.map(photo => fileStorage.files.get(photo.fileUri));
 }
 
-export async function countRows({database}, table) {
-  const [{rowCount}] = await database.executeQuery(
-    `SELECT count(*) AS rowCount FROM ${table}`,
-  );
-  return rowCount;
-}
-
 /** Asserts that there are `expectedCount` photo rows, each with its file, and no other file. */
 export async function expectRowsToMatchFiles(services, expectedCount) {
   const rows = await services.database.executeQuery(
@@ -40,35 +33,4 @@ export async function expectRowsToMatchFiles(services, expectedCount) {
   const paths = [...services.fileStorage.files.keys()];
   expect(rows.map(row => row.fileUri).sort()).toEqual(paths.sort());
   expect(rows).toHaveLength(expectedCount);
-}
-
-/** Runs `interceptor` before call number `callNumber` of `service[methodName]`. */
-function interceptCall(service, methodName, callNumber, interceptor) {
-  const method = service[methodName].bind(service);
-  let callCount = 0;
-  service[methodName] = async (...parameters) => {
-    callCount += 1;
-    if (callCount === callNumber) {
-      await interceptor();
-    }
-    return method(...parameters);
-  };
-}
-
-export function failCall(service, methodName, callNumber = 1) {
-  interceptCall(service, methodName, callNumber, () => {
-    throw new Error(`Injected failure of ${methodName}`);
-  });
-}
-
-/** Resolves, once that call is made, to a function that lets it proceed. */
-export function pauseCall(service, methodName, callNumber = 1) {
-  return new Promise(onPaused => {
-    interceptCall(service, methodName, callNumber, () => new Promise(onPaused));
-  });
-}
-
-/** Resolves once all work that waits for no timer has finished. */
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
 }

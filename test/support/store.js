@@ -46,6 +46,12 @@ export async function addNote(
   return draft.id;
 }
 
+export async function editNote(store, noteId, body) {
+  const {draft, closeDraft} = await openDraft(store, {noteId});
+  draft.setBody(body);
+  await closeDraft();
+}
+
 export async function listFolders(store) {
   await store.folders.list.load();
   return store.folders.list.rows;

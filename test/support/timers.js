@@ -17,3 +17,13 @@ export function installFakeClock() {
 export function advanceOneMinute() {
   return jest.advanceTimersByTimeAsync(60 * 1000);
 }
+
+/** Sets the fake clock to the local time `localTime` (YYYY-MM-DDTHH:mm). */
+export function setLocalTime(localTime) {
+  jest.setSystemTime(new Date(localTime));
+}
+
+/** Resolves once all work that waits for no timer has finished. */
+export function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
+}

@@ -1,4 +1,4 @@
-import {addFolder, addNote, openDraft, startStore} from './store';
+import {addFolder, addNote, startStore} from './store';
 
 export const WIDGET_ID = '1';
 
@@ -22,10 +22,4 @@ export async function configureWidget({store, widgetBridge}, targetKey) {
 export async function getWidgetSnapshot({store, widgetBridge}) {
   await store.sync('commit');
   return widgetBridge.getSnapshot(WIDGET_ID);
-}
-
-export async function editNote(store, noteId, body) {
-  const {draft, closeDraft} = await openDraft(store, {noteId});
-  draft.setBody(body);
-  await closeDraft();
 }

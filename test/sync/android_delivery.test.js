@@ -3,10 +3,9 @@ import {
   advanceTo,
   createReminderHarness,
   getDeliveryTimes,
-  setLocalTime,
 } from '../support/notifications';
 import {setTimeZone} from '../support/time_zone';
-import {installFakeClock} from '../support/timers';
+import {installFakeClock, setLocalTime} from '../support/timers';
 
 const MINUTE_MS = 60 * 1000;
 const TOMORROW = {fireAt: '2027-01-11T09:00'};

@@ -1,11 +1,11 @@
 import {buildBadgeSettingUpdate} from '../../src/database/settings';
+import {listQueryPlanSteps} from '../support/database';
 import {
   advanceTo,
   createReminderHarness,
   getPendingTimes,
-  setLocalTime,
 } from '../support/notifications';
-import {installFakeClock} from '../support/timers';
+import {installFakeClock, setLocalTime} from '../support/timers';
 
 const DUE_TODAY = {id: 'today', deadline: '2027-01-10', badgeEnabled: true};
 
@@ -108,18 +108,10 @@ test('Android does not repost an unchanged count, even after a restart', async (
 
 test('a sync scans no notes', async () => {
   const {database, store} = await createReminderHarness();
-  const executeQuery = jest.spyOn(database, 'executeQuery');
 
-  await store.sync('commit');
+  const steps = await listQueryPlanSteps(database, () => store.sync('commit'));
 
-  const steps = executeQuery.mock.calls.flatMap(([sql, parameters]) =>
-    database.executeStatement(`EXPLAIN QUERY PLAN ${sql}`, parameters),
-  );
-  expect(
-    steps
-      .map(({detail}) => detail)
-      .filter(detail => / notes /.test(`${detail} `)),
-  ).toEqual([
+  expect(steps.filter(step => / notes /.test(`${step} `))).toEqual([
     expect.stringMatching(/^SEARCH .* badgeNotes/),
     expect.stringMatching(/^SEARCH .* badgeNotes/),
     expect.stringMatching(/^SEARCH .*\(id=\?\)/),

@@ -5,10 +5,9 @@ import {
   createReminderHarness,
   getDeliveryTimes,
   getPendingTimes,
-  setLocalTime,
 } from '../support/notifications';
 import {setTimeZone} from '../support/time_zone';
-import {installFakeClock} from '../support/timers';
+import {installFakeClock, setLocalTime} from '../support/timers';
 
 const TOMORROW = {fireAt: '2027-01-11T09:00'};
 const RENAME_NOTE = {sql: "UPDATE notes SET title = 'Renamed'"};

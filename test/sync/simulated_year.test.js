@@ -1,10 +1,6 @@
-import {
-  advanceTo,
-  createReminderHarness,
-  setLocalTime,
-} from '../support/notifications';
+import {advanceTo, createReminderHarness} from '../support/notifications';
 import {setTimeZone} from '../support/time_zone';
-import {installFakeClock} from '../support/timers';
+import {installFakeClock, setLocalTime} from '../support/timers';
 
 const TIME_ZONES = [
   'America/New_York',

@@ -1,11 +1,10 @@
 import {buildNoteInsert} from '../../src/database/notes';
 import {listWidgetConfigs} from '../../src/database/widgets';
 import {CATALOG_NOTE_LIMIT} from '../../src/sync/widgets';
-import {openDraft, startStore} from '../support/store';
+import {editNote, openDraft, startStore} from '../support/store';
 import {
   WIDGET_ID,
   configureWidget,
-  editNote,
   getWidgetSnapshot,
   startWithNote,
 } from '../support/widgets';

@@ -5,10 +5,9 @@ import {createNoteSnapshot} from '../../src/sync/widgets_snapshots';
 import tokens from '../../src/theme/tokens.json';
 import {toDeadline} from '../../src/utils/deadline';
 import {countCharacters} from '../../src/utils/text';
-import {addFolder, addNote, openNoteList} from '../support/store';
+import {addFolder, addNote, editNote, openNoteList} from '../support/store';
 import {
   configureWidget,
-  editNote,
   getWidgetSnapshot,
   startWithNote,
 } from '../support/widgets';

@@ -5,7 +5,7 @@ import {setTimeZone} from '../support/time_zone';
 const IOS = {repeatIgnoresStartDate: true};
 const ANDROID = {repeatIgnoresStartDate: false};
 
-function plan(reminders, {now = '2027-01-10T12:00', ...options} = {}) {
+function planRequests(reminders, {now = '2027-01-10T12:00', ...options} = {}) {
   return planNotifications({
     reminders: reminders.map((reminder, index) => ({
       id: `r${index}`,
@@ -35,13 +35,15 @@ function createReminders(reminderCount) {
 }
 
 test.each(['daily', 'weekly'])('a %s reminder is one native repeat', repeat => {
-  const requests = plan([{fireAt: '2027-01-11T09:00', repeat}]);
+  const requests = planRequests([{fireAt: '2027-01-11T09:00', repeat}]);
 
   expect(describeRequests(requests)).toEqual([`2027-01-11T09:00 ${repeat}`]);
 });
 
 test('a repeat that iOS would start early is scheduled as single requests', () => {
-  const requests = plan([{fireAt: '2027-01-11T15:00', repeat: 'daily'}]);
+  const requests = planRequests([
+    {fireAt: '2027-01-11T15:00', repeat: 'daily'},
+  ]);
 
   expect(describeRequests(requests).slice(0, 2)).toEqual([
     '2027-01-11T15:00 none',
@@ -50,7 +52,7 @@ test('a repeat that iOS would start early is scheduled as single requests', () =
 });
 
 test('Android repeats natively from a later start date', () => {
-  const requests = plan(
+  const requests = planRequests(
     [{fireAt: '2027-03-01T15:00', repeat: 'daily'}],
     ANDROID,
   );
@@ -61,9 +63,12 @@ test('Android repeats natively from a later start date', () => {
 test('an iOS repeat does not take its time of day from a skipped hour', () => {
   setTimeZone('America/New_York');
 
-  const requests = plan([{fireAt: '2027-03-01T02:30', repeat: 'daily'}], {
-    now: '2027-03-13T12:00',
-  });
+  const requests = planRequests(
+    [{fireAt: '2027-03-01T02:30', repeat: 'daily'}],
+    {
+      now: '2027-03-13T12:00',
+    },
+  );
 
   expect(describeRequests(requests)).toEqual(['2027-03-15T02:30 daily']);
 });
@@ -72,13 +77,15 @@ test.each([
   ['monthly', 12],
   ['yearly', 3],
 ])('a %s reminder is scheduled %i occurrences ahead', (repeat, count) => {
-  expect(plan([{fireAt: '2027-01-31T09:00', repeat}])).toHaveLength(count);
+  expect(planRequests([{fireAt: '2027-01-31T09:00', repeat}])).toHaveLength(
+    count,
+  );
 });
 
 test('a distant next occurrence has priority over sooner later ones', () => {
   const monthlyReminder = {fireAt: '2027-01-15T09:00', repeat: 'monthly'};
 
-  const requests = plan([
+  const requests = planRequests([
     ...Array(10).fill(monthlyReminder),
     {fireAt: '2035-01-01T09:00'},
   ]);
@@ -93,7 +100,7 @@ test('badge updates take only the capacity that next occurrences leave', () => {
     {date: '2027-01-12', badgeCount: 2},
   ];
 
-  const requests = plan(createReminders(49), {badgeUpdates});
+  const requests = planRequests(createReminders(49), {badgeUpdates});
 
   expect(requests.filter(({kind}) => kind === 'badge')).toMatchObject([
     {badgeCount: 1},
@@ -101,13 +108,13 @@ test('badge updates take only the capacity that next occurrences leave', () => {
 });
 
 test('exactly 50 next occurrences need no refill request', () => {
-  const kinds = plan(createReminders(50)).map(({kind}) => kind);
+  const kinds = planRequests(createReminders(50)).map(({kind}) => kind);
 
   expect(kinds).toEqual(Array(50).fill('reminder'));
 });
 
 test('beyond 50 next occurrences, the soonest 49 are followed by a refill request', () => {
-  const requests = plan(createReminders(51).reverse());
+  const requests = planRequests(createReminders(51).reverse());
 
   expect(requests.slice(48)).toMatchObject([
     {kind: 'reminder', timestamp: new Date('2027-03-21T09:00').getTime()},
@@ -121,7 +128,7 @@ test('beyond 50 next occurrences, the soonest 49 are followed by a refill reques
 test.each([1, 49, 50])('%i held requests count toward the limit', heldCount => {
   const heldRequests = Array(heldCount).fill({repeat: 'none'});
 
-  expect(plan(createReminders(60), {heldRequests})).toHaveLength(
+  expect(planRequests(createReminders(60), {heldRequests})).toHaveLength(
     50 - heldCount,
   );
 });

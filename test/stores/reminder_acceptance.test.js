@@ -4,7 +4,6 @@ import {
   advanceTo,
   getDeliveryTimes,
   getPendingTimes,
-  setLocalTime,
 } from '../support/notifications';
 import {
   addFolder,
@@ -13,7 +12,7 @@ import {
   openDraft,
   startStore,
 } from '../support/store';
-import {installFakeClock} from '../support/timers';
+import {installFakeClock, setLocalTime} from '../support/timers';
 
 const TOMORROW = {fireAt: '2027-01-11T09:00', repeat: 'none'};
 

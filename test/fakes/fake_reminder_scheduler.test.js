@@ -1,10 +1,6 @@
-import {
-  advanceTo,
-  getDeliveryTimes,
-  setLocalTime,
-} from '../support/notifications';
+import {advanceTo, getDeliveryTimes} from '../support/notifications';
 import {setTimeZone} from '../support/time_zone';
-import {installFakeClock} from '../support/timers';
+import {installFakeClock, setLocalTime} from '../support/timers';
 import FakeReminderScheduler from './FakeReminderScheduler';
 
 function createRequest(localTime, properties) {

@@ -1,12 +1,8 @@
 import {reaction} from 'mobx';
 import {getEnv} from 'mobx-state-tree';
 import {createRootStore} from '../../src/stores/RootStore';
-import {
-  advanceTo,
-  createReminderHarness,
-  setLocalTime,
-} from '../support/notifications';
-import {installFakeClock} from '../support/timers';
+import {advanceTo, createReminderHarness} from '../support/notifications';
+import {installFakeClock, setLocalTime} from '../support/timers';
 
 let harness;
 let scheduler;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {listStrokes} from '../../src/database/strokes';
 import {UNDO_LIMIT} from '../../src/stores/models/Drawing';
+import {pauseCall} from '../support/interception';
 import {
   addFolder,
   addNote,
@@ -45,18 +46,6 @@ async function openDrawing(xValues = []) {
     listStoredLines: async () =>
       getLineXValues(await listStrokes(services.database, draft.id)),
   };
-}
-
-/** Resolves once a batch has started, to a function that lets it proceed. */
-function pauseNextBatch(database) {
-  return new Promise(resolveStarted => {
-    jest
-      .spyOn(database, 'executeBatch')
-      .mockImplementationOnce(async statements => {
-        await new Promise(resumeBatch => resolveStarted(resumeBatch));
-        return database.executeBatch(statements);
-      });
-  });
 }
 
 installFakeClock();
@@ -223,7 +212,7 @@ describe('saving', () => {
       await openDrawing([1000]);
     await store.sync('commit');
     drawLine(drawing, 3000);
-    const resumeBatch = await pauseNextBatch(services.database);
+    const resumeBatch = await pauseCall(services.database, 'executeBatch');
 
     drawing.undo();
     resumeBatch();

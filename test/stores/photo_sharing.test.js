@@ -1,4 +1,5 @@
-import {failCall, getPhotoIds, openPhotoNote} from '../support/photos';
+import {failCall} from '../support/interception';
+import {getPhotoIds, openPhotoNote} from '../support/photos';
 import {openDraft, startStore} from '../support/store';
 
 async function openThreePhotos() {

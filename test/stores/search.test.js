@@ -6,6 +6,7 @@ import SearchSession, {
   SEARCH_PAGE_SIZE,
 } from '../../src/stores/models/SearchSession';
 import FakeDatabase from '../fakes/FakeDatabase';
+import {failCall, pauseCall} from '../support/interception';
 
 const getInstant = minute => new Date(2027, 0, 1, 0, minute).toISOString();
 
@@ -45,21 +46,6 @@ async function searchFor(session, query) {
 
 function listTitles(session) {
   return session.result.notes.map(note => note.title);
-}
-
-/** Holds the next query of `database` until the returned function is called. */
-function holdNextQuery(database) {
-  let releaseQuery;
-  const released = new Promise(resolve => {
-    releaseQuery = resolve;
-  });
-  jest
-    .spyOn(database, 'executeQuery')
-    .mockImplementationOnce(async (sql, parameters) => {
-      await released;
-      return database.executeStatement(sql, parameters);
-    });
-  return releaseQuery;
 }
 
 afterEach(() => {
@@ -225,11 +211,12 @@ describe('paging', () => {
       Work: [...createBodies(45), 'Tea'],
     });
     await searchFor(session, 'note');
-    const releaseQuery = holdNextQuery(database);
+    const paused = pauseCall(database, 'executeQuery');
     const stalePage = session.loadNextPage();
+    const resumeQuery = await paused;
     await searchFor(session, 'tea');
 
-    releaseQuery();
+    resumeQuery();
     await stalePage;
 
     expect(listTitles(session)).toEqual(['Tea']);
@@ -252,11 +239,12 @@ describe('timing', () => {
 
   test('a stale result does not replace a newer one', async () => {
     const {session, database} = await createSession({Work: ['Tea', 'Milk']});
-    const releaseQuery = holdNextQuery(database);
+    const paused = pauseCall(database, 'executeQuery');
     const staleSearch = searchFor(session, 'tea');
+    const resumeQuery = await paused;
     await searchFor(session, 'milk');
 
-    releaseQuery();
+    resumeQuery();
     await staleSearch;
 
     expect(listTitles(session)).toEqual(['Milk']);
@@ -277,9 +265,7 @@ describe('timing', () => {
 describe('a failed query', () => {
   async function createFailedSession() {
     const {session, database} = await createSession({Work: ['Tea']});
-    jest
-      .spyOn(database, 'executeQuery')
-      .mockRejectedValueOnce(new Error('disk I/O error'));
+    failCall(database, 'executeQuery');
     await searchFor(session, 'tea');
     return session;
   }

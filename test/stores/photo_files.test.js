@@ -1,14 +1,12 @@
 import {createRootStore} from '../../src/stores/RootStore';
 import {createFakeServices} from '../fakes/services';
-import {advanceTo, setLocalTime} from '../support/notifications';
+import {countRows} from '../support/database';
+import {failCall, pauseCall} from '../support/interception';
+import {advanceTo} from '../support/notifications';
 import {
-  countRows,
   expectRowsToMatchFiles,
-  failCall,
-  flushPromises,
   getPhotoIds,
   openPhotoNote,
-  pauseCall,
   readPhotoFiles,
 } from '../support/photos';
 import {
@@ -18,7 +16,7 @@ import {
   openDraft,
   startStore,
 } from '../support/store';
-import {installFakeClock} from '../support/timers';
+import {flushPromises, installFakeClock, setLocalTime} from '../support/timers';
 
 const ORPHAN_PATH = 'photos/orphan.jpg';
 
@@ -30,7 +28,7 @@ async function storePhotoNote() {
   return note;
 }
 
-afterEach(() => jest.useRealTimers());
+installFakeClock();
 
 test('Acceptance check 10: folder batch delete', async () => {
   setLocalTime('2027-01-10T09:00');
@@ -54,8 +52,6 @@ test('Acceptance check 10: folder batch delete', async () => {
   expect(services.reminderScheduler.pendingRequests).toEqual([]);
   expect(services.reminderScheduler.delivered).toEqual([]);
 });
-
-installFakeClock();
 
 describe('duplicating a note', () => {
   test('gives the copy its own files, in the same order', async () => {

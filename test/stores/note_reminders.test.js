@@ -1,6 +1,5 @@
-import {setLocalTime} from '../support/notifications';
 import {addNote, openDraft, startStore} from '../support/store';
-import {installFakeClock} from '../support/timers';
+import {installFakeClock, setLocalTime} from '../support/timers';
 
 const TOMORROW = {fireAt: '2027-01-11T09:00', repeat: 'none'};
 

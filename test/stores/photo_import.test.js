@@ -1,14 +1,13 @@
+import {countRows} from '../support/database';
+import {failCall, pauseCall} from '../support/interception';
 import {
-  countRows,
   createImages,
   expectRowsToMatchFiles,
-  failCall,
-  flushPromises,
   openPhotoNote,
-  pauseCall,
   readPhotoFiles,
 } from '../support/photos';
 import {listNotes, openDraft, startStore} from '../support/store';
+import {flushPromises} from '../support/timers';
 
 function readImageNames(services, draft) {
   return readPhotoFiles(services, draft).map(file => file.name);
