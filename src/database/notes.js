@@ -106,19 +106,19 @@ export function buildBodyUpdate(noteId, body) {
   ];
 }
 
-/** Names a note without text after its other content. */
-function buildFallbackTitleUpdate(noteId) {
+/** Titles those of `noteIds` that have no text after their other content. */
+export function buildFallbackTitleUpdate(noteIds) {
   const candidates = [{hasHandwriting: true}, {photoCount: 1}, {}].map(
     getTitleColumns,
   );
   const choice = 'iif(hasHandwriting, ?, iif(photoCount > 0, ?, ?))';
   return {
     sql: `UPDATE notes SET title = ${choice}, titleSortKey = ${choice}
-      WHERE id = ? AND NOT hasText`,
+      WHERE id IN ${ID_LIST} AND NOT hasText`,
     parameters: [
       ...candidates.map(candidate => candidate.title),
       ...candidates.map(candidate => candidate.titleSortKey),
-      noteId,
+      JSON.stringify(noteIds),
     ],
   };
 }
@@ -136,7 +136,7 @@ export function buildParentFolderTouch(noteIds, timestamp) {
 export function buildContentTouch(noteId, timestamp) {
   return [
     buildUpdate('notes', [noteId], {updatedAt: timestamp}),
-    buildFallbackTitleUpdate(noteId),
+    buildFallbackTitleUpdate([noteId]),
     buildParentFolderTouch([noteId], timestamp),
   ];
 }

@@ -2,13 +2,26 @@ import {ID_LIST} from './sql';
 
 // A new note is provisional until its editor closes, and so is a folder created
 // only to hold it. The flag is stored, so that a launch after a killed process
-// can finish the job.
+// can finalize them.
+
+const EMPTY_PROVISIONAL_NOTE = `isProvisional = 1
+  AND NOT hasText AND NOT hasHandwriting AND photoCount = 0`;
 
 export async function listProvisionalNoteIds(database) {
   const rows = await database.executeQuery(
     'SELECT id FROM notes WHERE isProvisional = 1',
   );
   return rows.map(row => row.id);
+}
+
+/** Counts the reminders that `buildNoteFinalization(noteIds)` deletes. */
+export async function countEmptyNoteReminders(database, noteIds) {
+  const [{reminderCount}] = await database.executeQuery(
+    `SELECT count(*) AS reminderCount FROM notes JOIN reminders ON noteId = notes.id
+    WHERE notes.id IN ${ID_LIST} AND ${EMPTY_PROVISIONAL_NOTE}`,
+    [JSON.stringify(noteIds)],
+  );
+  return reminderCount;
 }
 
 /** Deletes the provisional folder if it is empty; keeps it once it holds a kept note. */
@@ -29,8 +42,7 @@ export function buildNoteFinalization(noteIds) {
   const parameters = [JSON.stringify(noteIds)];
   return [
     {
-      sql: `DELETE FROM notes WHERE id IN ${ID_LIST} AND isProvisional = 1
-        AND NOT hasText AND NOT hasHandwriting AND photoCount = 0`,
+      sql: `DELETE FROM notes WHERE id IN ${ID_LIST} AND ${EMPTY_PROVISIONAL_NOTE}`,
       parameters,
     },
     {

@@ -2,6 +2,7 @@ import {when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {
   buildNoteFinalization,
+  countEmptyNoteReminders,
   listProvisionalNoteIds,
 } from '../database/provisional';
 import {createId} from '../utils/ids';
@@ -31,22 +32,26 @@ const EditorStore = types
     }
 
     async function finalizeNotes(noteIds) {
+      let reminderCount;
       try {
-        await writer.commit(() => buildNoteFinalization(noteIds));
+        await writer.commit(async () => {
+          reminderCount = await countEmptyNoteReminders(database, noteIds);
+          return buildNoteFinalization(noteIds);
+        });
       } catch {
         // The notes stay provisional, and the next launch finalizes them.
+        return;
+      }
+      if (reminderCount > 0) {
+        const noun = reminderCount === 1 ? 'reminder' : 'reminders';
+        toast.show(`Empty note discarded, with its ${noun}`);
       }
     }
 
     async function finalizeNewNote(draft) {
       draft.markFinalized();
-      if (!draft.isStored || draft.isDeleted) {
-        return;
-      }
-      await finalizeNotes([draft.id]);
-      if (!draft.hasContent && draft.reminders.count > 0) {
-        const noun = draft.reminders.count === 1 ? 'reminder' : 'reminders';
-        toast.show(`Empty note discarded, with its ${noun}`);
+      if (draft.isStored && !draft.isDeleted) {
+        await finalizeNotes([draft.id]);
       }
     }
 
@@ -81,9 +86,12 @@ const EditorStore = types
       },
 
       releaseDraft: flow(function* (draft) {
+        // The draft stays retained during this save, so that an earlier release
+        // cannot close it first.
+        const isSaved = yield draft.save();
         retainCounts.set(draft, retainCounts.get(draft) - 1);
         const isReleased = () => retainCounts.get(draft) === 0;
-        if (!(yield draft.save()) && isReleased()) {
+        if (!isSaved && isReleased()) {
           self.unsavedDraft = draft;
           yield when(() => !draft.hasSaveFailed);
         }

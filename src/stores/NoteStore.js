@@ -2,6 +2,7 @@ import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {getFolder} from '../database/folders';
 import {planNoteCopy, planNoteMove} from '../database/note_transfers';
 import {
+  buildFallbackTitleUpdate,
   buildNoteDelete,
   buildNotePropertyUpdate,
   getNoteFolderId,
@@ -71,6 +72,8 @@ const NoteStore = types.model('NoteStore', {}).actions(self => {
               getTimestamp(),
             )),
             ...photoInserts,
+            // A copy has no photo whose file is missing.
+            buildFallbackTitleUpdate(idPairs.map(pair => pair.copyId)),
           ]),
         ),
       );

@@ -42,7 +42,8 @@ const ReminderStore = types
       const permission = canNotify ? 'granted' : refusal;
       self.update({permission});
       if (permission !== stored) {
-        await preferences.setItem(PERMISSION_KEY, permission);
+        // After a failed write the values still differ, so a later sync retries.
+        await preferences.setItem(PERMISSION_KEY, permission).catch(() => {});
       }
     }
 

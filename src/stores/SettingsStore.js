@@ -1,6 +1,7 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {buildBadgeSettingUpdate, getBadgeSetting} from '../database/settings';
 import {FOLDER_SORTS} from '../utils/sort_orders';
+import {createOptimisticUpdater} from './optimistic_updater';
 
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save the setting';
 
@@ -22,6 +23,7 @@ const SettingsStore = types
   })
   .actions(self => {
     const {database, deviceSettings, preferences, toast, writer} = getEnv(self);
+    const applyValues = createOptimisticUpdater(self);
 
     /** An unreadable preference keeps its default: it must not block the launch. */
     async function readPreference(name) {
@@ -60,17 +62,14 @@ const SettingsStore = types
         deviceSettings.setTheme(self.theme);
       }),
 
-      setBadgeEnabled: flow(function* (isEnabled) {
-        const wasEnabled = self.badgeEnabled;
-        self.badgeEnabled = isEnabled;
-        const isSaved = yield writer.tryCommit(
-          () => [buildBadgeSettingUpdate(isEnabled)],
-          SAVE_FAILURE_MESSAGE,
+      setBadgeEnabled(badgeEnabled) {
+        return applyValues({badgeEnabled}, () =>
+          writer.tryCommit(
+            () => [buildBadgeSettingUpdate(badgeEnabled)],
+            SAVE_FAILURE_MESSAGE,
+          ),
         );
-        if (!isSaved) {
-          self.badgeEnabled = wasEnabled;
-        }
-      }),
+      },
     };
   });
 

@@ -184,6 +184,14 @@ describe('manual order', () => {
 
     expect(list.rows.map(folder => folder.name)).toEqual(['A', 'B', 'C', 'D']);
   });
+
+  test('two overlapping failed moves restore the stored order', async () => {
+    services.database.shouldFailWrites = true;
+
+    await Promise.all([list.reorderRow(0, 1), list.reorderRow(1, 2)]);
+
+    expect(list.rows.map(folder => folder.name)).toEqual(['A', 'B', 'C', 'D']);
+  });
 });
 
 describe('rows', () => {

@@ -1,5 +1,6 @@
-import {addNote, openDraft, startStore} from '../support/store';
-import {installFakeClock, setLocalTime} from '../support/timers';
+import {pauseCall} from '../support/interception';
+import {addNote, listNotes, openDraft, startStore} from '../support/store';
+import {flushPromises, installFakeClock, setLocalTime} from '../support/timers';
 
 const TOMORROW = {fireAt: '2027-01-11T09:00', repeat: 'none'};
 
@@ -130,5 +131,43 @@ test('discarding an empty new note cancels its reminder and says so', async () =
   expect(scheduler.pendingRequests).toEqual([]);
   expect(services.toast.messages).toEqual([
     'Empty note discarded, with its reminder',
+  ]);
+});
+
+test('a launch that discards an empty new note with a reminder says so', async () => {
+  const {draft: emptyDraft} = await openDraft(store);
+  await emptyDraft.reminders.add(TOMORROW);
+
+  await startStore(services);
+
+  expect(services.toast.messages).toEqual([
+    'Empty note discarded, with its reminder',
+  ]);
+});
+
+test('an empty new note is not reported as discarded when that write fails', async () => {
+  const {draft: emptyDraft, closeDraft} = await openDraft(store);
+  await emptyDraft.reminders.add(TOMORROW);
+  services.database.shouldFailWrites = true;
+
+  await closeDraft();
+
+  expect(services.toast.messages).toEqual([]);
+});
+
+test('closing an empty new note during the permission prompt leaves no note', async () => {
+  const {draft: emptyDraft, closeDraft} = await openDraft(store);
+  scheduler.mode = 'undetermined';
+  const paused = pauseCall(scheduler, 'requestPermission');
+  const adding = emptyDraft.reminders.add(TOMORROW);
+  const resumePrompt = await paused;
+
+  await closeDraft();
+  resumePrompt();
+  await adding;
+  await flushPromises();
+
+  expect(await listNotes(store, draft.folder.id)).toMatchObject([
+    {id: draft.id},
   ]);
 });

@@ -91,6 +91,18 @@ describe('duplicating a note', () => {
     expect(await listNotes(store, targetId)).toMatchObject([{photoCount: 2}]);
   });
 
+  test('gives the title "Empty note" to a copy that is left without content', async () => {
+    const {store, services, draft} = await storePhotoNote();
+    services.fileStorage.files.clear();
+    const targetId = await addFolder(store, 'Home');
+
+    await store.notes.duplicateNotes([draft.id], targetId);
+
+    expect(await listNotes(store, targetId)).toMatchObject([
+      {title: 'Empty note'},
+    ]);
+  });
+
   test.each([
     ['database', 'executeQuery', 1],
     ['fileStorage', 'hasFile', 2],

@@ -268,6 +268,21 @@ describe('during an import', () => {
     expect(await listNotes(store, folderId)).toMatchObject([{photoCount: 1}]);
   });
 
+  test('a delete that fails loses no photo', async () => {
+    const {services, draft} = await openPhotoNote();
+    services.photoPicker.images = createImages(3);
+    const paused = pauseCall(services.database, 'executeBatch');
+    failCall(services.database, 'executeBatch', 2);
+    const adding = draft.photos.addPhotos('library');
+    const resumeBatch = await paused;
+
+    const deleting = draft.deleteNote();
+    resumeBatch();
+    await Promise.all([adding, deleting]);
+
+    await expectRowsToMatchFiles(services, 3);
+  });
+
   test('deleting the folder ends it and leaves no file', async () => {
     const {store, services, folderId, finishImport} = await startPausedImport();
 

@@ -1,6 +1,7 @@
 import {reaction} from 'mobx';
 import {getEnv} from 'mobx-state-tree';
 import {createRootStore} from '../../src/stores/RootStore';
+import {failCall} from '../support/interception';
 import {advanceTo, createReminderHarness} from '../support/notifications';
 import {installFakeClock, setLocalTime} from '../support/timers';
 
@@ -45,6 +46,12 @@ describe('permission', () => {
     await harness.store.sync('foreground');
 
     expect(harness.store.permission).toBe('denied');
+  });
+
+  test('is granted although the answer cannot be stored', async () => {
+    failCall(getEnv(harness.rootStore).preferences, 'setItem');
+
+    expect(await harness.store.requestPermission()).toBe(true);
   });
 
   test('is not granted when the scheduler throws', async () => {

@@ -48,3 +48,14 @@ test('a theme that cannot be stored is not applied', async () => {
   expect(store.settings.theme).toBe('system');
   expect(services.toast.messages).toEqual(['Couldn’t save the setting']);
 });
+
+test('the badge switch shows the stored value after two failed writes', async () => {
+  services.database.shouldFailWrites = true;
+
+  await Promise.all([
+    store.settings.setBadgeEnabled(false),
+    store.settings.setBadgeEnabled(true),
+  ]);
+
+  expect(store.settings.badgeEnabled).toBe(true);
+});

@@ -27,7 +27,6 @@ export const BODY_TOO_LONG_MESSAGE = `That’s too long. A note holds up to ${fo
 /** An open note: its content, and the autosave of its body and strokes. */
 const NoteDraft = StoredNote.named('NoteDraft')
   .props({
-    loadState: types.enumeration(['loading', 'ready', 'missing', 'failed']),
     hasSaveFailed: false,
     drawing: types.optional(Drawing, {}),
     photos: types.optional(NotePhotos, {}),
@@ -50,7 +49,10 @@ const NoteDraft = StoredNote.named('NoteDraft')
       maxWait: AUTOSAVE_MAX_WAIT_MS,
     });
     const scheduleRetry = debounce(() => self.save(), RETRY_DELAY_MS);
-    const scheduleRecount = debounce(() => self.recount(), RECOUNT_DELAY_MS);
+    const scheduleRecount = debounce(
+      () => self.recountCharacters(),
+      RECOUNT_DELAY_MS,
+    );
 
     function getUnsavedBodyChange() {
       const {body} = self;
@@ -69,6 +71,9 @@ const NoteDraft = StoredNote.named('NoteDraft')
     return {
       /** Reads the stored note. A draft that is already loaded keeps its content. */
       load: flow(function* () {
+        if (self.isNew && !self.isStored) {
+          return;
+        }
         const isLoaded = self.loadState === 'ready';
         try {
           const note = yield getNote(database, self.id);
@@ -100,12 +105,12 @@ const NoteDraft = StoredNote.named('NoteDraft')
         if (body.length > IMMEDIATE_RECOUNT_LENGTH) {
           scheduleRecount();
         } else {
-          self.recount();
+          self.recountCharacters();
         }
         scheduleSave();
       },
 
-      recount() {
+      recountCharacters() {
         self.characterCount = countCharacters(sanitizeText(self.body));
       },
 

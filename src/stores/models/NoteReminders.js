@@ -41,6 +41,7 @@ const NoteReminders = types
   }))
   .actions(self => {
     const {database, rootStore, toast} = getEnv(self);
+    const draft = getRoot(self);
 
     function getInputError(reminder) {
       const isDuplicate = self.rows.some(
@@ -52,41 +53,42 @@ const NoteReminders = types
       );
     }
 
+    async function storeReminder({fireAt, repeat}) {
+      const reminder = {id: createId(), noteId: draft.id, fireAt, repeat};
+      if (getInputError(reminder) === null) {
+        await rootStore.reminders.requestPermission();
+      }
+      // The time can pass while the permission prompt is open.
+      const inputError = getInputError(reminder);
+      if (inputError) {
+        return inputError;
+      }
+      try {
+        await draft.commitChange(() => [buildReminderInsert(reminder)]);
+        await rootStore.reminders.sync('commit');
+        await self.load();
+      } catch {
+        return 'Couldn’t save the reminder. Try again.';
+      }
+      return null;
+    }
+
     return {
       load: flow(function* () {
-        self.rows = yield listNoteReminders(database, getRoot(self).id);
+        self.rows = yield listNoteReminders(database, draft.id);
       }),
 
       /**
        * Requests permission if needed and stores the reminder, also after a
        * denial. Resolves with an error message, or null on success.
        */
-      add: flow(function* ({fireAt, repeat}) {
-        const draft = getRoot(self);
-        const reminder = {id: createId(), noteId: draft.id, fireAt, repeat};
-        if (getInputError(reminder) === null) {
-          yield rootStore.reminders.requestPermission();
-        }
-        // The time can pass while the permission prompt is open.
-        const inputError = getInputError(reminder);
-        if (inputError) {
-          return inputError;
-        }
-        try {
-          yield draft.commitChange(() => [buildReminderInsert(reminder)]);
-          yield rootStore.reminders.sync('commit');
-          yield self.load();
-        } catch {
-          return 'Couldn’t save the reminder. Try again.';
-        }
-        return null;
-      }),
+      add(input) {
+        return draft.runTask(() => storeReminder(input));
+      },
 
       remove: flow(function* (reminderId) {
         try {
-          yield getRoot(self).commitChange(() => [
-            buildReminderDelete(reminderId),
-          ]);
+          yield draft.commitChange(() => [buildReminderDelete(reminderId)]);
           yield self.load();
         } catch {
           toast.show('Couldn’t delete the reminder');

@@ -63,7 +63,7 @@ const RowList = types
         );
         self.isReordering = false;
         if (!isSaved) {
-          self.rows = rows;
+          yield self.load();
         }
       }),
     };

@@ -17,6 +17,7 @@ import {buildFolderFinalization} from '../../database/provisional';
 import {getTimestamp} from '../../utils/dates';
 import {DEFAULT_FOLDER} from '../../utils/folder_names';
 import {createId} from '../../utils/ids';
+import {createOptimisticUpdater} from '../optimistic_updater';
 
 /**
  * The properties of an open note and the writes to its row. A new note has no
@@ -25,6 +26,7 @@ import {createId} from '../../utils/ids';
 const StoredNote = types
   .model('StoredNote', {
     id: types.string,
+    loadState: types.enumeration(['loading', 'ready', 'missing', 'failed']),
     isNew: false,
     isStored: false,
     isDeleted: false,
@@ -39,6 +41,7 @@ const StoredNote = types
   })
   .actions(self => {
     const {database, rootStore, toast, writer} = getEnv(self);
+    const applyValues = createOptimisticUpdater(self);
 
     /** Resolves to the folder for a new note, and its insert if it is new too. */
     async function planFolder(timestamp) {
@@ -65,8 +68,10 @@ const StoredNote = types
       if (folderId) {
         return {folderId, statements: []};
       }
-      if (self.isStored || self.isDeleted) {
-        self.markDeleted();
+      if (self.isStored && !self.isDeleted) {
+        self.markMissing();
+      }
+      if (self.isDeleted) {
         throw new Error(`Note ${id} is deleted.`);
       }
       const {folder, statements} = await planFolder(timestamp);
@@ -84,9 +89,37 @@ const StoredNote = types
       };
     }
 
+    /** Shows `values` at once, stores them if the note has a row, and reverts on failure. */
+    function commitValues(values, buildStatements, failureMessage) {
+      return applyValues(values, () =>
+        writer.tryCommit(async () => {
+          const hasRow = await getNoteFolderId(database, self.id);
+          return hasRow ? buildStatements() : [];
+        }, failureMessage),
+      );
+    }
+
+    async function planDelete() {
+      if (!(await getNoteFolderId(database, self.id))) {
+        // Set before the next builder runs, which would insert the row.
+        self.markDeleted();
+        return [];
+      }
+      return [
+        ...buildNoteDelete([self.id], getTimestamp()),
+        ...buildFolderFinalization(),
+      ];
+    }
+
     return {
       markDeleted() {
         self.isDeleted = true;
+      },
+
+      /** Records that the row was deleted from outside this draft. */
+      markMissing() {
+        self.isDeleted = true;
+        self.loadState = 'missing';
       },
 
       /**
@@ -114,23 +147,9 @@ const StoredNote = types
         self.updatedAt = timestamp;
       }),
 
-      /** Shows `values` at once, stores them if the note has a row, and reverts on failure. */
-      applyValues: flow(function* (values, buildStatements, failureMessage) {
-        const previousValues = Object.fromEntries(
-          Object.keys(values).map(name => [name, self[name]]),
-        );
-        Object.assign(self, values);
-        const isSaved = yield writer.tryCommit(async () => {
-          const hasRow = await getNoteFolderId(database, self.id);
-          return hasRow ? buildStatements() : [];
-        }, failureMessage);
-        Object.assign(self, isSaved ? values : previousValues);
-        return isSaved;
-      }),
-
       /** Sets any of color, pinned, priority, deadline and badgeEnabled. */
       setProperties(properties) {
-        return self.applyValues(
+        return commitValues(
           properties,
           () => [buildNotePropertyUpdate(self.id, properties)],
           'Couldn’t save the change',
@@ -138,7 +157,7 @@ const StoredNote = types
       },
 
       moveToFolder(folder) {
-        return self.applyValues(
+        return commitValues(
           {folder},
           async () => [
             ...(await planNoteMove(
@@ -155,15 +174,12 @@ const StoredNote = types
       },
 
       deleteNote: flow(function* () {
-        const isDeleted = yield self.applyValues(
-          {isDeleted: true},
-          () => [
-            ...buildNoteDelete([self.id], getTimestamp()),
-            ...buildFolderFinalization(),
-          ],
+        const isDeleted = yield writer.tryCommit(
+          planDelete,
           'Couldn’t delete the note',
         );
         if (isDeleted) {
+          self.markDeleted();
           toast.show('Deleted 1 note');
         }
         return isDeleted;
