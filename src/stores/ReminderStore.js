@@ -23,12 +23,12 @@ const ReminderStore = types
     revision: 0,
   })
   .actions(self => ({
-    update(properties) {
+    setProperties(properties) {
       Object.assign(self, properties);
     },
   }))
   .actions(self => {
-    const {database, preferences, reminderScheduler} = getEnv(self);
+    const {database, preferences, reminderScheduler, toast} = getEnv(self);
     const services = {database, reminderScheduler};
     let snapshot = null;
     let deliveredIds = new Set();
@@ -38,9 +38,10 @@ const ReminderStore = types
     // earlier answer turns a missing permission into 'denied'.
     async function updatePermission(canNotify, {hasPrompted}) {
       const stored = (await preferences.getItem(PERMISSION_KEY)) ?? 'unknown';
-      const refusal = hasPrompted || stored !== 'unknown' ? 'denied' : stored;
-      const permission = canNotify ? 'granted' : refusal;
-      self.update({permission});
+      const missingPermission =
+        hasPrompted || stored !== 'unknown' ? 'denied' : stored;
+      const permission = canNotify ? 'granted' : missingPermission;
+      self.setProperties({permission});
       if (permission !== stored) {
         // After a failed write the values still differ, so a later sync retries.
         await preferences.setItem(PERMISSION_KEY, permission).catch(() => {});
@@ -57,7 +58,7 @@ const ReminderStore = types
       snapshot = null;
 
       const badge = await getBadgeSchedule(database, Date.now());
-      self.update({badgeCount: badge.dueNoteCount});
+      self.setProperties({badgeCount: badge.dueNoteCount});
       const result = await syncNotifications(services, {
         badgeUpdates: badge.badgeUpdates,
         cachedSnapshot,
@@ -66,7 +67,7 @@ const ReminderStore = types
       });
       snapshot = result.snapshot;
       if (result.hasUpdatedReminders) {
-        self.update({revision: self.revision + 1});
+        self.setProperties({revision: self.revision + 1});
       }
       if (snapshot === null) {
         return;
@@ -74,7 +75,7 @@ const ReminderStore = types
 
       const {canNotify, canShowReminders, canScheduleExactly} =
         snapshot.permissions;
-      self.update({canShowReminders, canScheduleExactly});
+      self.setProperties({canShowReminders, canScheduleExactly});
       await syncBadge(services, {
         badgeCount: canNotify ? badge.badgeCount : 0,
         shouldReapply: canNotify && !cachedSnapshot,
@@ -109,13 +110,17 @@ const ReminderStore = types
       await self.sync('event');
     }
 
-    async function promptIfNeeded() {
+    async function promptForPermission() {
       let {canNotify} = await reminderScheduler.getPermissions();
       if (!canNotify) {
         canNotify = await reminderScheduler.requestPermission();
       }
       await updatePermission(canNotify, {hasPrompted: true});
       return canNotify;
+    }
+
+    function reportSettingsFailure() {
+      toast.show('Couldn’t open Settings');
     }
 
     return {
@@ -130,17 +135,21 @@ const ReminderStore = types
 
       /** Resolves with whether notifications are allowed. */
       requestPermission: flow(function* () {
-        const isGranted = yield promptIfNeeded().catch(() => false);
+        const isGranted = yield promptForPermission().catch(() => false);
         yield self.sync('permission');
         return isGranted;
       }),
 
       openNotificationSettings() {
-        return reminderScheduler.openNotificationSettings();
+        return reminderScheduler
+          .openNotificationSettings()
+          .catch(reportSettingsFailure);
       },
 
       openAlarmSettings() {
-        return reminderScheduler.openAlarmSettings();
+        return reminderScheduler
+          .openAlarmSettings()
+          .catch(reportSettingsFailure);
       },
     };
   });

@@ -53,7 +53,7 @@ function getChanges(scheduler, {permissions, pendingRequests}, input) {
   };
 }
 
-function isEmpty({idsToCancel, requestsToSchedule}) {
+function hasNoChanges({idsToCancel, requestsToSchedule}) {
   return idsToCancel.length === 0 && requestsToSchedule.length === 0;
 }
 
@@ -80,7 +80,7 @@ async function applyChanges(scheduler, snapshot, changes) {
 async function updateScheduler(scheduler, cachedSnapshot, input) {
   const isCacheCurrent =
     cachedSnapshot !== null &&
-    isEmpty(getChanges(scheduler, cachedSnapshot, input));
+    hasNoChanges(getChanges(scheduler, cachedSnapshot, input));
   if (isCacheCurrent) {
     return {...cachedSnapshot, failedRequests: [], cancelledIds: []};
   }

@@ -29,8 +29,8 @@ export function formatDateTime(date, {now, is24Hour}) {
 }
 
 /** Returns "Edited today, 09:12" or "Edited 8 Jan, 16:40". */
-export function formatEditedTime(date, clock) {
-  const dateTime = formatDateTime(date, clock);
-  const relativeDay = getRelativeDayName(date, clock.now);
-  return `Edited ${relativeDay ? dateTime.replace(relativeDay, relativeDay.toLowerCase()) : dateTime}`;
+export function formatEditedTime(date, {now, is24Hour}) {
+  const day =
+    getRelativeDayName(date, now)?.toLowerCase() ?? formatDate(date, now);
+  return `Edited ${day}, ${formatTime(date, is24Hour)}`;
 }

@@ -1,5 +1,6 @@
 import {normalizeSearchText} from './search';
 import {
+  collapseWhitespace,
   exceedsCharacterLimit,
   FOLDER_NAME_CHARACTER_LIMIT,
   hasVisibleText,
@@ -11,7 +12,7 @@ export const DEFAULT_FOLDER = {name: 'Notes', color: 'orange'};
 
 /** Returns `name` trimmed, on one line. */
 export function cleanFolderName(name) {
-  return sanitizeText(name).trim().replace(/\s+/g, ' ');
+  return collapseWhitespace(sanitizeText(name)).trim();
 }
 
 /** Returns the message that explains why `name` cannot be saved, or null. */

@@ -1,4 +1,5 @@
-import {DAY_MS, getNextOccurrence, REPEAT_INTERVALS} from './recurrence';
+import {DAY_MS} from './durations';
+import {getNextOccurrence, REPEAT_INTERVALS} from './recurrence';
 
 // Notifee lists a repeat with its first timestamp, however often it has fired.
 // Android adds a fixed interval to it, which can differ from the reminder's

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import {MINUTE_MS} from './durations';
 import {
   formatFireAt,
   getNextOccurrence,
@@ -10,7 +11,6 @@ import {
 export const MAX_PENDING_REQUESTS = 50;
 
 const NATIVE_REPEATS = ['daily', 'weekly'];
-const MINUTE_MS = 60 * 1000;
 
 // The number of occurrences that are scheduled without a native repeat.
 const LOOKAHEAD_COUNTS = {

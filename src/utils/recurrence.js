@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import {DAY_MS} from './durations';
 
 export const REPEAT_INTERVALS = {
   daily: {days: 1, months: 0},

@@ -2,7 +2,7 @@ import {countGraphemes, graphemeSegments} from 'unicode-segmenter/grapheme';
 
 // Every limit counts grapheme clusters.
 export const BODY_CHARACTER_LIMIT = 100000;
-export const TITLE_CHARACTER_LIMIT = 60;
+const TITLE_CHARACTER_LIMIT = 60;
 export const FOLDER_NAME_CHARACTER_LIMIT = 50;
 const SNIPPET_CHARACTER_LIMIT = 160;
 

@@ -48,10 +48,15 @@ describe.each([
   ],
   ['deleteNotes', [0, 0], 'Deleted 2 notes', 'Couldn’t delete 2 notes'],
 ])('%s', (actionName, expectedCounts, successMessage, failureMessage) => {
-  test('updates the counts and reports its result', async () => {
+  test('updates the counts', async () => {
     await store.notes[actionName](noteIds, targetId);
 
     expect(await listCounts()).toEqual(expectedCounts);
+  });
+
+  test('reports its result', async () => {
+    await store.notes[actionName](noteIds, targetId);
+
     expect(services.toast.messages).toEqual([successMessage]);
   });
 
@@ -61,6 +66,13 @@ describe.each([
     await store.notes[actionName](noteIds, targetId);
 
     expect(await listCounts()).toEqual([2, 0]);
+  });
+
+  test('reports a failed write', async () => {
+    services.database.shouldFailWrites = true;
+
+    await store.notes[actionName](noteIds, targetId);
+
     expect(services.toast.messages).toEqual([failureMessage]);
   });
 });

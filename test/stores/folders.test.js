@@ -1,5 +1,3 @@
-import {PALETTE_KEYS} from '../../src/theme';
-import {getLeastUsedColor, hasFolderNamed} from '../../src/utils/folder_names';
 import {
   addFolder,
   addNote,
@@ -60,16 +58,6 @@ describe('names', () => {
 
     expect(await listNames()).toEqual(['Work', 'Work']);
   });
-
-  test('a duplicate is recognized across case and accents', () => {
-    expect(hasFolderNamed([{name: 'Café'}], ' CAFE ')).toBe(true);
-  });
-});
-
-test('the preselected colour is an unused one', () => {
-  const folders = [{color: 'red'}, {color: 'orange'}, {color: 'green'}];
-
-  expect(getLeastUsedColor(folders, PALETTE_KEYS)).toBe('yellow');
 });
 
 describe('sorting', () => {

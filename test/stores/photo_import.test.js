@@ -129,22 +129,30 @@ describe('the picker', () => {
     ]);
   });
 
-  test.each([
+  describe.each([
     ['cancelled', []],
     ['denied', []],
     ['unavailable', ['This device has no camera']],
-  ])(
-    'leaves no note with the status "%s"',
-    async (status, expectedMessages) => {
-      const {services, draft} = await openPhotoNote();
+  ])('with the status "%s"', (status, expectedMessages) => {
+    let services;
+    let result;
+
+    beforeEach(async () => {
+      const note = await openPhotoNote();
+      ({services} = note);
       services.photoPicker.status = status;
+      result = await note.draft.photos.addPhotos('camera');
+    });
 
-      expect(await draft.photos.addPhotos('camera')).toBe(status);
-
+    test('leaves no note', async () => {
       expect(await countRows(services, 'notes')).toBe(0);
+    });
+
+    test('reports that status', () => {
+      expect(result).toBe(status);
       expect(services.toast.messages).toEqual(expectedMessages);
-    },
-  );
+    });
+  });
 
   test.each([
     ['library', 'pickPhotos', 'Couldn’t get photos from your library'],
@@ -170,21 +178,33 @@ describe('the picker', () => {
 });
 
 describe('a failure', () => {
-  test.each([
+  describe.each([
     ['imageResizer', 'resizeImage'],
     ['fileStorage', 'moveTemporaryFile'],
     ['database', 'executeBatch'],
-  ])('of %s.%s loses only that photo', async (serviceName, methodName) => {
-    const {services, draft} = await openPhotoNote();
-    services.photoPicker.images = createImages(3);
-    failCall(services[serviceName], methodName, 2);
+  ])('of %s.%s', (serviceName, methodName) => {
+    let services;
+    let draft;
 
-    await draft.photos.addPhotos('library');
+    beforeEach(async () => {
+      ({services, draft} = await openPhotoNote());
+      services.photoPicker.images = createImages(3);
+      failCall(services[serviceName], methodName, 2);
+      await draft.photos.addPhotos('library');
+    });
 
-    expect(readImageNames(services, draft)).toEqual([1, 3]);
-    await expectRowsToMatchFiles(services, 2);
-    expect(services.fileStorage.temporaryFiles.size).toBe(0);
-    expect(services.toast.messages).toEqual(['Couldn’t add 1 of 3 photos']);
+    test('loses only that photo', () => {
+      expect(readImageNames(services, draft)).toEqual([1, 3]);
+    });
+
+    test('leaves no file without a row', async () => {
+      await expectRowsToMatchFiles(services, 2);
+      expect(services.fileStorage.temporaryFiles.size).toBe(0);
+    });
+
+    test('is counted in a message', () => {
+      expect(services.toast.messages).toEqual(['Couldn’t add 1 of 3 photos']);
+    });
   });
 
   test('of the only photo leaves no empty note', async () => {

@@ -129,3 +129,16 @@ test('the next sync stores the state that a failed write lost', async () => {
 
   expect(await harness.listStates()).toEqual(['scheduled']);
 });
+
+test.each(['openNotificationSettings', 'openAlarmSettings'])(
+  'a failure of %s is reported',
+  async methodName => {
+    failCall(scheduler, methodName);
+
+    await harness.store[methodName]();
+
+    expect(getEnv(harness.rootStore).toast.messages).toEqual([
+      'Couldn’t open Settings',
+    ]);
+  },
+);

@@ -1,4 +1,5 @@
 import {buildReminderDelete} from '../../src/database/reminders';
+import {MINUTE_MS} from '../../src/utils/durations';
 import {
   advanceTo,
   createReminderHarness,
@@ -7,7 +8,6 @@ import {
 import {setTimeZone} from '../support/time_zone';
 import {installFakeClock, setLocalTime} from '../support/timers';
 
-const MINUTE_MS = 60 * 1000;
 const TOMORROW = {fireAt: '2027-01-11T09:00'};
 
 let harness;

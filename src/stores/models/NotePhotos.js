@@ -1,4 +1,4 @@
-import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {flow, getEnv, getRoot} from 'mobx-state-tree';
 import {
   buildPhotoDelete,
   buildPhotoInsert,
@@ -8,6 +8,7 @@ import {getPhotoFileUri, removeFiles} from '../../sync/photo_files';
 import {getTimestamp} from '../../utils/dates';
 import {createId} from '../../utils/ids';
 import {formatCount} from '../../utils/pluralize';
+import ShareablePhotos from './ShareablePhotos';
 
 const PHOTO_LIMIT = 30;
 const MAX_EDGE_PIXELS = 2048;
@@ -27,9 +28,8 @@ function getImportMessage({pickedCount, failedCount, excessCount}) {
 }
 
 /** The photos of the open note. The root of the tree is its NoteDraft. */
-const NotePhotos = types
-  .model('NotePhotos', {
-    rows: types.frozen([]),
+const NotePhotos = ShareablePhotos.named('NotePhotos')
+  .props({
     /** True from opening the picker until the last picked image is processed. */
     isAdding: false,
     /** The number of images in the running import; 0 until the picker replies. */
@@ -45,16 +45,8 @@ const NotePhotos = types
     },
   }))
   .actions(self => {
-    const {
-      clipboard,
-      database,
-      fileStorage,
-      imageResizer,
-      photoPicker,
-      rootStore,
-      shareSheet,
-      toast,
-    } = getEnv(self);
+    const {database, fileStorage, imageResizer, photoPicker, rootStore, toast} =
+      getEnv(self);
     const draft = getRoot(self);
 
     // The system clears temporary files eventually, so a failure is harmless.
@@ -138,32 +130,6 @@ const NotePhotos = types
       return status;
     }
 
-    /**
-     * Calls `action(uris, skippedMessage)` with the files of `photoIds` that
-     * exist, and resolves to whether it succeeded. `verb` names it in a toast.
-     */
-    async function exportFiles(photoIds, verb, action) {
-      try {
-        const uris = [];
-        for (const {id, fileUri} of self.rows) {
-          if (photoIds.includes(id) && (await fileStorage.hasFile(fileUri))) {
-            uris.push(fileStorage.getUri(fileUri));
-          }
-        }
-        const missingCount = photoIds.length - uris.length;
-        const missingPhotos = formatCount(missingCount, 'missing photo');
-        if (uris.length === 0) {
-          toast.show(`Couldn’t ${verb} ${missingPhotos}`);
-          return false;
-        }
-        await action(uris, missingCount > 0 && `Skipped ${missingPhotos}`);
-        return true;
-      } catch {
-        toast.show(`Couldn’t ${verb} ${formatCount(photoIds.length, 'photo')}`);
-        return false;
-      }
-    }
-
     return {
       load: flow(function* () {
         self.rows = yield listPhotos(database, [draft.id]);
@@ -225,29 +191,6 @@ const NotePhotos = types
         toast.show(`Deleted ${photoCount}`);
         return true;
       }),
-
-      sharePhotos(photoIds) {
-        return exportFiles(photoIds, 'share', (uris, skippedMessage) => {
-          if (skippedMessage) {
-            toast.show(skippedMessage);
-          }
-          return shareSheet.shareImages(uris);
-        });
-      },
-
-      /** Where the clipboard cannot hold the photos, shares them if `confirmShare` resolves to true. */
-      async copyToClipboard(photoIds, confirmShare) {
-        if (photoIds.length > clipboard.maxImageCount) {
-          return Boolean(await confirmShare()) && self.sharePhotos(photoIds);
-        }
-        return exportFiles(photoIds, 'copy', async (uris, skippedMessage) => {
-          await clipboard.copyImages(uris);
-          const copiedMessage = `Copied ${formatCount(uris.length, 'photo')}`;
-          toast.show(
-            [copiedMessage, skippedMessage].filter(Boolean).join('. '),
-          );
-        });
-      },
     };
   });
 
