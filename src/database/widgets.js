@@ -1,16 +1,23 @@
 import {buildInsert} from './sql';
 
-// The title is the body's first visible text, so instr() finds where it ends.
-// 1,200 code points cover an excerpt without loading a long body into JavaScript.
-const NOTE_SELECT = `
-  SELECT notes.id, notes.title, notes.color, notes.deadline, notes.updatedAt,
-    folders.name AS folderName,
-    CASE WHEN notes.hasText
-      THEN substr(body, instr(body, notes.title) + length(notes.title), 1200)
-      ELSE '' END AS textAfterTitle
-  FROM notes
-  JOIN folders ON folders.id = notes.folderId
-  JOIN noteBodies ON noteBodies.noteId = notes.id`;
+/** Returns those of `noteIds` that exist, in that order, with what a widget shows. */
+export function listWidgetNotes(database, noteIds) {
+  // The title is the body's first visible text, so instr() finds where it ends.
+  // 1,200 code points cover an excerpt without loading a long body into JavaScript.
+  return database.executeQuery(
+    `SELECT notes.id, notes.title, notes.color, notes.deadline, notes.updatedAt,
+      folders.name AS folderName,
+      CASE WHEN notes.hasText
+        THEN substr(body, instr(body, notes.title) + length(notes.title), 1200)
+        ELSE '' END AS textAfterTitle
+    FROM json_each(?) AS ids
+    JOIN notes ON notes.id = ids.value
+    JOIN folders ON folders.id = notes.folderId
+    JOIN noteBodies ON noteBodies.noteId = notes.id
+    ORDER BY ids.key`,
+    [JSON.stringify(noteIds)],
+  );
+}
 
 async function selectFolders(database, clauses) {
   const rows = await database.executeQuery(`
@@ -43,26 +50,18 @@ export function listConfiguredFolders(database) {
   );
 }
 
-export function listConfiguredNotes(database) {
-  return database.executeQuery(
-    `${NOTE_SELECT}
-    WHERE notes.id IN (SELECT targetId FROM widgetConfigs WHERE kind = 'note')
-    ORDER BY notes.id`,
-  );
-}
-
 export function listCatalogFolders(database) {
   return selectFolders(database, `ORDER BY pinned DESC, nameSortKey, sequence`);
 }
 
 /**
- * Returns the `limit` most recently edited pinned notes, then the others among
- * the `limit` most recently edited notes.
+ * Returns the ids of the `limit` most recently edited pinned notes, then of the
+ * others among the `limit` most recently edited notes.
  */
-export function listCatalogNotes(database, limit) {
-  return database.executeQuery(
-    `${NOTE_SELECT}
-    WHERE notes.sequence IN (
+export async function listCatalogNoteIds(database, limit) {
+  const rows = await database.executeQuery(
+    `SELECT id FROM notes
+    WHERE sequence IN (
       SELECT * FROM (
         SELECT sequence FROM notes WHERE pinned = 1
         ORDER BY updatedAt DESC LIMIT ?
@@ -72,7 +71,8 @@ export function listCatalogNotes(database, limit) {
         SELECT sequence FROM notes ORDER BY updatedAt DESC LIMIT ?
       )
     )
-    ORDER BY notes.pinned DESC, notes.updatedAt DESC, notes.sequence DESC`,
+    ORDER BY pinned DESC, updatedAt DESC, sequence DESC`,
     [limit, limit],
   );
+  return rows.map(row => row.id);
 }

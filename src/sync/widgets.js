@@ -2,10 +2,10 @@ import {listFirstNotes} from '../database/note_lists';
 import {
   buildWidgetConfigsReplacement,
   listCatalogFolders,
-  listCatalogNotes,
+  listCatalogNoteIds,
   listConfiguredFolders,
-  listConfiguredNotes,
   listWidgetConfigs,
+  listWidgetNotes,
 } from '../database/widgets';
 import {
   LINE_LIMIT,
@@ -18,14 +18,22 @@ import {
 // Bounds the catalog, which an iOS widget decodes within about 30 MB of memory.
 export const CATALOG_NOTE_LIMIT = 500;
 
-async function createSnapshots(database, folders, notes) {
+// Awaiting a query between batches lets the JS thread handle taps.
+const NOTE_BATCH_SIZE = 50;
+
+async function createSnapshots(database, folders, noteIds) {
   const snapshots = [];
   for (const folder of folders) {
     const firstNotes = await listFirstNotes(database, folder, LINE_LIMIT);
     snapshots.push(createFolderSnapshot(folder, firstNotes));
   }
   const now = Date.now();
-  return [...snapshots, ...notes.map(note => createNoteSnapshot(note, now))];
+  for (let start = 0; start < noteIds.length; start += NOTE_BATCH_SIZE) {
+    const batchIds = noteIds.slice(start, start + NOTE_BATCH_SIZE);
+    const notes = await listWidgetNotes(database, batchIds);
+    snapshots.push(...notes.map(note => createNoteSnapshot(note, now)));
+  }
+  return snapshots;
 }
 
 async function createTargetsDocument(database) {
@@ -33,10 +41,13 @@ async function createTargetsDocument(database) {
   if (configs.length === 0) {
     return {snapshots: [], deletedKeys: []};
   }
+  const noteIds = configs
+    .filter(({kind}) => kind === 'note')
+    .map(({targetId}) => targetId);
   const snapshots = await createSnapshots(
     database,
     await listConfiguredFolders(database),
-    await listConfiguredNotes(database),
+    [...new Set(noteIds)].sort(),
   );
   const deletedKeys = new Set(
     configs.map(({kind, targetId}) => getTargetKey(kind, targetId)),
@@ -49,7 +60,7 @@ async function createCatalogDocument(database) {
   const snapshots = await createSnapshots(
     database,
     await listCatalogFolders(database),
-    await listCatalogNotes(database, CATALOG_NOTE_LIMIT),
+    await listCatalogNoteIds(database, CATALOG_NOTE_LIMIT),
   );
   return {snapshots, deletedKeys: []};
 }

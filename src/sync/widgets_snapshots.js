@@ -3,7 +3,7 @@ import tokens from '../theme/tokens.json';
 import {getDeadlineLabel} from '../utils/deadline';
 import {getFolderLink, getNewNoteLink, getNoteLink} from '../utils/deep_links';
 import {formatCount} from '../utils/pluralize';
-import {hasVisibleText, truncateText} from '../utils/text';
+import {ellipsizeText, hasVisibleText} from '../utils/text';
 
 export const LINE_LIMIT = 6;
 // About what a large widget shows.
@@ -26,11 +26,9 @@ function getExcerptLines(text) {
     .slice(0, LINE_LIMIT)
     .map(line => line.trim())
     .join('\n');
-  const excerpt = truncateText(fullText, EXCERPT_CHARACTER_LIMIT);
-  if (excerpt === '') {
-    return [];
-  }
-  return (excerpt === fullText ? excerpt : `${excerpt.trimEnd()}…`).split('\n');
+  return fullText === ''
+    ? []
+    : ellipsizeText(fullText, EXCERPT_CHARACTER_LIMIT).split('\n');
 }
 
 /** `notes` are the first notes of `folder`, in its display order. */
