@@ -115,3 +115,15 @@ div:has(> div > [aria-label^='Folder: ']) {
   width: 100%;
   opacity: 0;
 }
+
+/* On a phone a covered screen keeps its layout. Without one, its list would
+   measure each row as empty and render them all. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* React Native's default. */
+svg {
+  flex-shrink: 0;
+}

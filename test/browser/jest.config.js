@@ -6,7 +6,7 @@ module.exports = {
   globalTeardown: '<rootDir>/test/browser/support/stop_server.mjs',
   // Functions given to page.evaluate run in Chromium, without Babel's helpers.
   transform: {
-    '\\.js$': [
+    '\\.m?js$': [
       'babel-jest',
       {
         configFile: false,

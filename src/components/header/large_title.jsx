@@ -25,5 +25,5 @@ export default function LargeTitle({title, leading, detail}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingBottom: 8},
   title: {flexShrink: 1},
-  detail: {marginLeft: 'auto'},
+  detail: {flexShrink: 0, marginLeft: 'auto'},
 });

@@ -1,4 +1,4 @@
-import {launchChromium} from './chromium';
+import {launchChromium} from './chromium.mjs';
 
 export const PHONE = {width: 390, height: 844};
 export const START_TIME = '2027-01-10T09:41:00';
