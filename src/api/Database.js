@@ -1,11 +1,23 @@
-import {open} from 'react-native-nitro-sqlite';
+import {NitroSQLite, open} from 'react-native-nitro-sqlite';
+
+const DATABASE_NAME = 'jotfold.sqlite';
+
+function openConnection() {
+  try {
+    // The native connection outlives a JavaScript reload, and blocks its name.
+    NitroSQLite.native.close(DATABASE_NAME);
+  } catch {
+    // close() throws when no such connection exists, as at a normal launch.
+  }
+  return open({name: DATABASE_NAME});
+}
 
 export default class Database {
   #connection = null;
 
   // Opens on first use, so that a failure rejects a query and can be retried.
   #getConnection() {
-    this.#connection ??= open({name: 'jotfold.sqlite'});
+    this.#connection ??= openConnection();
     return this.#connection;
   }
 

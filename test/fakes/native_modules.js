@@ -37,9 +37,20 @@ export function createNativeModules() {
 
 /** Returns nitro-sqlite's hybrid object, running on the sql.js `database`. */
 export function createNitroSqlite(database) {
+  const openNames = new Set();
   return {
     init() {},
-    open() {},
+    open(name) {
+      if (openNames.has(name)) {
+        throw new Error(`Database ${name} is already open.`);
+      }
+      openNames.add(name);
+    },
+    close(name) {
+      if (!openNames.delete(name)) {
+        throw new Error(`Database ${name} is not open.`);
+      }
+    },
     async executeAsync(name, query, params) {
       return {results: await database.executeQuery(query, params)};
     },
