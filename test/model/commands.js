@@ -25,7 +25,10 @@ function removeNotes(model, isRemoved) {
 }
 
 async function restartApp(app) {
+  // clearAllTimers also resets the fake clock to its start time.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   Object.assign(app, await startStore(app.services));
 }
 
