@@ -10,9 +10,9 @@ import notifee, {
 } from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 import tokens from '../theme/tokens.json';
+import {MINUTE_MS} from '../utils/durations';
 import {formatCount} from '../utils/pluralize';
 
-const MINUTE_MS = 60 * 1000;
 const BADGE_NOTIFICATION_ID = 'badge';
 
 const REMINDER_CHANNEL = {

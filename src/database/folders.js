@@ -10,30 +10,31 @@ const SORT_COLUMNS = {
   updated: 'updatedAt',
 };
 
-const SELECT_FOLDERS = `SELECT id, name, color, pinned, noteCount, noteSortKey,
-  noteSortDir FROM folders`;
-
-function toFolder({pinned, noteSortKey, noteSortDir, ...row}) {
-  return Object.freeze({
-    ...row,
-    pinned: Boolean(pinned),
-    noteSort: {key: noteSortKey, dir: noteSortDir},
-  });
+/** Returns the folder rows that the SQL `clauses` select. */
+export async function selectFolders(database, clauses, parameters) {
+  const rows = await database.executeQuery(
+    `SELECT id, name, color, pinned, noteCount, noteSortKey, noteSortDir,
+      updatedAt
+    FROM folders ${clauses}`,
+    parameters,
+  );
+  return rows.map(({pinned, noteSortKey, noteSortDir, ...row}) =>
+    Object.freeze({
+      ...row,
+      pinned: Boolean(pinned),
+      noteSort: {key: noteSortKey, dir: noteSortDir},
+    }),
+  );
 }
 
-export async function listFolders(database, sort) {
-  const rows = await database.executeQuery(
-    `${SELECT_FOLDERS}
-    ORDER BY pinned DESC, ${getOrdering(SORT_COLUMNS[sort.key], sort.dir)}`,
-  );
-  return rows.map(toFolder);
+export function listFolders(database, sort) {
+  const ordering = getOrdering(SORT_COLUMNS[sort.key], sort.dir);
+  return selectFolders(database, `ORDER BY pinned DESC, ${ordering}`);
 }
 
 export async function getFolder(database, folderId) {
-  const [row] = await database.executeQuery(`${SELECT_FOLDERS} WHERE id = ?`, [
-    folderId,
-  ]);
-  return row ? toFolder(row) : null;
+  const [folder] = await selectFolders(database, 'WHERE id = ?', [folderId]);
+  return folder ?? null;
 }
 
 /**
@@ -42,11 +43,12 @@ export async function getFolder(database, folderId) {
  */
 export async function getCaptureFolder(database) {
   const lastFolderId = await getSetting(database, 'lastFolderId', null);
-  const [row] = await database.executeQuery(
-    `${SELECT_FOLDERS} ORDER BY id IS ? DESC, updatedAt DESC LIMIT 1`,
+  const [folder] = await selectFolders(
+    database,
+    'ORDER BY id IS ? DESC, updatedAt DESC LIMIT 1',
     [lastFolderId],
   );
-  return row ? toFolder(row) : null;
+  return folder ?? null;
 }
 
 export function buildCaptureFolderUpdate(folderId) {

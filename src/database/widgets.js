@@ -1,3 +1,4 @@
+import {listFolders, selectFolders} from './folders';
 import {buildInsert} from './sql';
 
 /** Returns those of `noteIds` that exist, in that order, with what a widget shows. */
@@ -17,16 +18,6 @@ export function listWidgetNotes(database, noteIds) {
     ORDER BY ids.key`,
     [JSON.stringify(noteIds)],
   );
-}
-
-async function selectFolders(database, clauses) {
-  const rows = await database.executeQuery(`
-  SELECT id, name, color, noteCount, noteSortKey, noteSortDir, updatedAt
-  FROM folders ${clauses}`);
-  return rows.map(({noteSortKey, noteSortDir, ...row}) => ({
-    ...row,
-    noteSort: {key: noteSortKey, dir: noteSortDir},
-  }));
 }
 
 export function listWidgetConfigs(database) {
@@ -51,7 +42,7 @@ export function listConfiguredFolders(database) {
 }
 
 export function listCatalogFolders(database) {
-  return selectFolders(database, `ORDER BY pinned DESC, nameSortKey, sequence`);
+  return listFolders(database, {key: 'name', dir: 'asc'});
 }
 
 /**
