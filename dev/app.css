@@ -123,6 +123,18 @@ div[aria-hidden='true'][style*='display: none'] {
   visibility: hidden;
 }
 
+/* On a phone, measureLayout ignores the scroll offset. On the web it subtracts
+   that of each offset parent, which misplaces a drag in a scrolled list. */
+div[data-testid='draggable-list'] {
+  position: static;
+  transform: none;
+}
+
+/* On a phone, a drag that has begun stops the list from scrolling. */
+div[data-testid='drag-handle'] {
+  touch-action: none;
+}
+
 /* React Native's default. */
 svg {
   flex-shrink: 0;

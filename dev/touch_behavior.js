@@ -6,6 +6,10 @@ export function emulateTouchBehavior() {
       event.preventDefault();
     }
   });
+  // A browser scrolls a newly focused input to its start, whatever the caret.
+  HTMLTextAreaElement.prototype.focus = function focus() {
+    HTMLElement.prototype.focus.call(this, {preventScroll: true});
+  };
   // react-native-web ignores the start of a right click, but not its end.
   window.addEventListener(
     'mouseup',

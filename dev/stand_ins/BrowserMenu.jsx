@@ -22,7 +22,10 @@ function Popover({sections, anchor, onClose}) {
       SCREEN_MARGIN,
       fitsBelow ? anchor.bottom : anchor.top - height,
     ),
-    left: Math.min(anchor.left, window.innerWidth - MENU_WIDTH - SCREEN_MARGIN),
+    left: Math.max(
+      SCREEN_MARGIN,
+      Math.min(anchor.left, window.innerWidth - MENU_WIDTH - SCREEN_MARGIN),
+    ),
     background: isDark ? colors.fill : colors.surface,
   };
 
@@ -67,13 +70,18 @@ export default function BrowserMenu({
   sections,
   label,
   opensOnLongPress,
+  onOpen,
   children,
 }) {
   const container = useRef(null);
   const press = useRef(null);
   const [anchor, setAnchor] = useState(null);
 
-  const openMenu = () => setAnchor(container.current.getBoundingClientRect());
+  function openMenu() {
+    onOpen?.();
+    setAnchor(container.current.getBoundingClientRect());
+  }
+
   const cancelPress = () => clearTimeout(press.current?.timer);
 
   const longPressHandlers = {

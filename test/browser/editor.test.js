@@ -189,3 +189,17 @@ describe('a note with links', () => {
     expect(await getSpaceBelow()).toEqual(editingSpace);
   });
 });
+
+test('tapping a line far down a note with links does not scroll', async () => {
+  const page = await startNote(`example.com\n${'Line\n'.repeat(100)}Last`);
+  await pressButton(page, 'Done');
+  await getText(page, 'Last').scrollIntoViewIfNeeded();
+  const expectedBox = await getButton(page, 'Write at the end').boundingBox();
+
+  await getText(page, 'Last').click();
+  await getNoteInput(page).waitFor();
+
+  expect(await getButton(page, 'Write at the end').boundingBox()).toEqual(
+    expectedBox,
+  );
+});

@@ -1,10 +1,13 @@
 import {
   chooseRowAction,
   chooseSort,
+  createFolder,
   dragBy,
   getButton,
   getRow,
   getText,
+  goBack,
+  isShown,
   listRowTitles,
   pressButton,
   pressSheetButton,
@@ -50,6 +53,53 @@ test('a drag past the pinned boundary stops at it', async () => {
     'Lisbon in May',
     'Ideas',
   ]);
+});
+
+test('a row that was scrolled into view can be dragged', async () => {
+  const page = await openApp();
+  await page.evaluate(() => window.jotfold.loadGeneratedNotes(0));
+  await chooseSort(page, 'Manual');
+  await getRow(page, 'Work 3').waitFor();
+  await page
+    .getByTestId('draggable-list')
+    .evaluate(list => list.scrollBy(0, 900));
+  // A drop makes the list measure its rows again, at this scroll offset.
+  await dragBy(page, page.getByTestId('drag-handle').nth(14), {y: 80});
+  await page.waitForTimeout(1000);
+  const titles = await listRowTitles(page);
+
+  await dragBy(page, page.getByTestId('drag-handle').nth(15), {y: 80});
+
+  await waitForValue(async () => (await listRowTitles(page))[16], titles[15]);
+});
+
+test('a swiped row closes when the menu of another row opens', async () => {
+  const page = await openSampleApp();
+  await dragBy(page, getRow(page, 'Recipes'), {x: -130});
+  await getButton(page, 'Pin').waitFor();
+
+  await getRow(page, 'Work').click({button: 'right'});
+
+  await waitForValue(() => getButton(page, 'Pin').count(), 0);
+});
+
+test('a swiped row is closed after a visit to another screen', async () => {
+  const page = await openSampleApp();
+  await dragBy(page, getRow(page, 'Recipes'), {x: -130});
+  await getButton(page, 'Pin').waitFor();
+
+  await pressButton(page, 'Settings');
+  await goBack(page);
+
+  await waitForValue(() => getButton(page, 'Pin').count(), 0);
+});
+
+test('creating a folder is confirmed', async () => {
+  const page = await openApp();
+
+  await createFolder(page, 'Garden');
+
+  expect(await isShown(getText(page, 'Folder created'))).toBe(true);
 });
 
 test('a swipe offers to pin a folder', async () => {

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {formatCount, formatNumber} from '../../utils/pluralize';
-import {useStore} from '../hooks/use_store';
+import {useServices, useStore} from '../hooks/use_store';
 import ConfirmSheet from '../sheets/confirm_sheet';
 import FolderSheet from '../sheets/folder_sheet';
 import {useSheets} from '../sheets/sheet_host';
@@ -28,9 +28,17 @@ function getDeleteConfirmation(folders) {
 /** Returns the folder actions that need a sheet. */
 export function useFolderActions() {
   const store = useStore();
+  const {toast} = useServices();
   const {showSheet} = useSheets();
 
   return {
+    async createFolder() {
+      // In a long list, the new row can be out of view.
+      if (await showSheet(FolderSheet)) {
+        toast.show('Folder created');
+      }
+    },
+
     editFolder: folder => showSheet(FolderSheet, {folder}),
 
     /** Resolves to whether the folders were deleted. */

@@ -36,6 +36,7 @@ function DraggableList({list, ...props}) {
 
   return (
     <DraggableFlatList
+      testID="draggable-list"
       data={items}
       onDragEnd={handleDragEnd}
       itemEnteringAnimation={animation?.entering}

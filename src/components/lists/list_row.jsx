@@ -60,10 +60,12 @@ function ListRow({
     ? [...actions, ...getMoveActions(list, row)]
     : actions;
 
+  const closeOpenRow = () => openRowRef.current?.close();
+
   function handlePress() {
     // The release of a swipe is not a tap.
     if (openRowRef.current?.rowId !== row.id) {
-      openRowRef.current?.close();
+      closeOpenRow();
       onOpen();
     }
   }
@@ -77,7 +79,7 @@ function ListRow({
     : {
         role: 'button',
         onPress: handlePress,
-        onLongPress: () => {},
+        onLongPress: closeOpenRow,
         delayLongPress: LONG_PRESS_DELAY_MS,
         accessibilityActions: accessibleActions.map(({title}) => ({
           name: title,
@@ -117,7 +119,7 @@ function ListRow({
         {selection.isActive ? (
           card
         ) : (
-          <Menu opensOnLongPress sections={[actions]}>
+          <Menu opensOnLongPress sections={[actions]} onOpen={closeOpenRow}>
             {card}
           </Menu>
         )}

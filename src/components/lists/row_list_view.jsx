@@ -1,3 +1,4 @@
+import {useFocusEffect} from '@react-navigation/native';
 import Pin from 'lucide-react-native/icons/pin';
 import {observer} from 'mobx-react-lite';
 import {useCallback, useRef} from 'react';
@@ -25,6 +26,8 @@ function RowListView({list, sort, Cell, header, emptyState, ...listProps}) {
   const insets = useSafeAreaInsets();
   const openRowRef = useRef(null);
   const paddingBottom = insets.bottom + CAPTURE_BAR_CLEARANCE;
+
+  useFocusEffect(useCallback(() => () => openRowRef.current?.close(), []));
 
   const renderItem = useCallback(
     ({item, drag, isActive}) =>

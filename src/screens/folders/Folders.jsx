@@ -23,20 +23,14 @@ import {
 } from '../../components/lists/row_actions';
 import RowListView from '../../components/lists/row_list_view';
 import {SearchButton} from '../../components/search_field';
-import FolderSheet from '../../components/sheets/folder_sheet';
-import {useSheets} from '../../components/sheets/sheet_host';
 import {FOLDER_SORTS} from '../../utils/sort_orders';
 
 const FolderHeaderActions = observer(function FolderHeaderActions() {
   const {folders, settings} = useStore();
-  const {showSheet} = useSheets();
+  const {createFolder} = useFolderActions();
   return (
     <HeaderActions>
-      <IconButton
-        icon={FolderPlus}
-        label="New folder"
-        onPress={() => showSheet(FolderSheet)}
-      />
+      <IconButton icon={FolderPlus} label="New folder" onPress={createFolder} />
       {folders.list.rows.length > 0 && (
         <>
           <SortMenu
@@ -80,7 +74,7 @@ const FolderActionBar = observer(function FolderActionBar() {
 
 function FoldersScreen() {
   const {folders, settings} = useStore();
-  const {showSheet} = useSheets();
+  const {createFolder} = useFolderActions();
   const openScreen = useScreenOpener();
   const {list} = folders;
   const {selection} = list;
@@ -131,7 +125,7 @@ function FoldersScreen() {
           action: {
             title: 'Create folder',
             icon: FolderPlus,
-            onPress: () => showSheet(FolderSheet),
+            onPress: createFolder,
           },
         }}
       />
