@@ -20,17 +20,13 @@ main {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 48px;
+  gap: 32px;
   height: 100vh;
-}
-
-.phone,
-aside {
-  height: min(844px, 100vh - 48px);
 }
 
 .phone {
   position: relative;
+  height: min(844px, 100vh - 48px);
   overflow: hidden;
   border: 8px solid light-dark(#11151b, #39434f);
   border-radius: 52px;
@@ -56,8 +52,20 @@ iframe {
 }
 
 aside {
-  width: 392px;
+  display: grid;
+  grid-template-columns: 392px;
+  align-content: safe center;
+  column-gap: 12px;
+  box-sizing: border-box;
+  height: 100vh;
+  padding-block: 8px 20px;
   overflow-y: auto;
+}
+
+@media (min-width: 1270px) {
+  aside {
+    grid-template-columns: 392px 392px;
+  }
 }
 
 h1 {
@@ -104,6 +112,15 @@ input:not([type='checkbox']) {
   background: var(--control);
   color: inherit;
   font: inherit;
+}
+
+select {
+  appearance: none;
+  padding-right: 28px;
+  background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='%237d8794' stroke-width='2.5' stroke-linecap='round'%3E%3Cpath d='m6 9 6 6 6-6'/%3E%3C/svg%3E");
+  background-position: right 8px center;
+  background-repeat: no-repeat;
+  background-size: 14px;
 }
 
 button {

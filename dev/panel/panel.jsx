@@ -40,9 +40,9 @@ function DataPanel({app}) {
           onChange={event => {
             app.services.photoPicker.cameraStatus = event.target.value;
           }}>
-          <option>available</option>
-          <option>denied</option>
-          <option>unavailable</option>
+          <option value="available">Available</option>
+          <option value="denied">Denied</option>
+          <option value="unavailable">Unavailable</option>
         </select>
       </label>
     </section>
@@ -86,16 +86,18 @@ function Preview() {
         <iframe title="Jotfold" src={location.href} allow="clipboard-write" />
       </div>
       <aside key={launchCount}>
-        <h1>Jotfold preview</h1>
-        <p>The phone app, with browser stand-ins for its native services.</p>
-        {app && (
-          <>
-            <DataPanel app={app} />
-            <LinkPanel app={app} />
-            <NotificationPanel app={app} />
-            <WidgetPanel app={app} />
-          </>
-        )}
+        <div>
+          <h1>Jotfold preview</h1>
+          <p>The phone app, with stand-ins for its native services.</p>
+          {app && (
+            <>
+              <DataPanel app={app} />
+              <LinkPanel app={app} />
+              <NotificationPanel app={app} />
+            </>
+          )}
+        </div>
+        <div>{app && <WidgetPanel app={app} />}</div>
       </aside>
     </main>
   );

@@ -30,9 +30,9 @@
 }
 
 .widget-slot select {
-  padding: 2px 6px;
+  padding-block: 2px;
   border: 0;
-  background: light-dark(#fff8, #0005);
+  background-color: light-dark(#fff8, #0005);
   font-size: 12px;
   text-overflow: ellipsis;
 }
