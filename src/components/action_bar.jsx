@@ -1,7 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {contentColumn, createStyles, touchTarget} from '../theme';
+import {
+  BAR_MAX_FONT_SCALE,
+  contentColumn,
+  createStyles,
+  touchTarget,
+} from '../theme';
 import Icon from './icon';
 import Text from './text';
 import Touchable from './touchable';
@@ -30,6 +35,7 @@ export default function ActionBar({actions, disabled}) {
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
                 style={styles.title}>
                 {title}
               </Text>

@@ -3,10 +3,16 @@ import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import Signature from 'lucide-react-native/icons/signature';
 import {useId} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {contentColumn, createStyles, GUTTER, useTheme} from '../theme';
+import {
+  BAR_MAX_FONT_SCALE,
+  contentColumn,
+  createStyles,
+  GUTTER,
+  useTheme,
+} from '../theme';
 import {useStore} from './hooks/use_store';
 import IconButton from './icon_button';
 import Text from './text';
@@ -14,6 +20,10 @@ import Touchable from './touchable';
 
 /** The space that a list leaves below its last row, above the safe area. */
 export const CAPTURE_BAR_CLEARANCE = 88;
+
+// Below this width, at the default text size, a title would be truncated.
+const FULL_TITLE_MIN_WIDTH = 375;
+const SHORT_TITLE = 'Jot it down';
 
 function Scrim() {
   const styles = useStyles();
@@ -40,6 +50,7 @@ export default function CaptureBar({title, folder}) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const {editor} = useStore();
+  const {width, fontScale} = useWindowDimensions();
 
   function startNote(start) {
     // The second tap of a double tap arrives after the screen lost focus.
@@ -63,8 +74,8 @@ export default function CaptureBar({title, folder}) {
             <Text
               color="secondaryText"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}>
-              {title}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+              {width / fontScale < FULL_TITLE_MIN_WIDTH ? SHORT_TITLE : title}
             </Text>
           </Touchable>
           <IconButton

@@ -11,7 +11,14 @@ const TONE_COLORS = {
 };
 
 /** A small label; with `onPress`, a button whose touch area is taller than the chip. */
-export default function Chip({icon, title, tone = 'neutral', label, onPress}) {
+export default function Chip({
+  icon,
+  title,
+  tone = 'neutral',
+  label,
+  onPress,
+  allowFontScaling,
+}) {
   const {colors} = useTheme();
   const {background, foreground} = TONE_COLORS[tone];
   const chip = (
@@ -21,6 +28,7 @@ export default function Chip({icon, title, tone = 'neutral', label, onPress}) {
         variant="caption"
         weight="semibold"
         color={foreground}
+        allowFontScaling={allowFontScaling}
         numberOfLines={1}
         style={styles.title}>
         {title}
@@ -39,7 +47,6 @@ export default function Chip({icon, title, tone = 'neutral', label, onPress}) {
 const styles = StyleSheet.create({
   button: {
     minHeight: minimumTouchTarget,
-    maxWidth: '100%',
     justifyContent: 'center',
   },
   chip: {

@@ -11,14 +11,14 @@ export default function EmptyState({action, style, ...messageProps}) {
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, style]}>
       <Message {...messageProps} />
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </ScrollView>
   );
 }
 
 export function FailureState({
   title,
-  text = 'Nothing has been changed. Try again in a moment.',
+  text = 'Nothing has been changed.\nTry again in a moment.',
   onRetry,
 }) {
   return (
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 32,
     paddingVertical: 24,
   },
+  action: {minWidth: 160},
 });

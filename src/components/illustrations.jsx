@@ -1,5 +1,18 @@
+import {useWindowDimensions} from 'react-native';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {illustration, useTheme} from '../theme';
+
+// In a shorter window, a full-size picture pushes the button under the capture bar.
+const FULL_SIZE_MIN_HEIGHT = 660;
+
+function Illustration({viewBox, children}) {
+  const scale = useWindowDimensions().height < FULL_SIZE_MIN_HEIGHT ? 0.5 : 1;
+  return (
+    <Svg aria-hidden width={160 * scale} height={148 * scale} viewBox={viewBox}>
+      {children}
+    </Svg>
+  );
+}
 
 function Page() {
   return (
@@ -21,7 +34,7 @@ function Page() {
 
 export function FolderIllustration() {
   return (
-    <Svg aria-hidden width={160} height={148} viewBox="0 0 160 148">
+    <Illustration viewBox="0 0 160 148">
       <Path
         d="M10 34a14 14 0 0 1 14-14h30l14 14h68a14 14 0 0 1 14 14v50H10z"
         fill={illustration.folderBack}
@@ -46,7 +59,7 @@ export function FolderIllustration() {
         rx={14}
         fill={illustration.folderFront}
       />
-    </Svg>
+    </Illustration>
   );
 }
 
@@ -54,7 +67,7 @@ export function FolderIllustration() {
 export function NoteIllustration({color}) {
   const {palette} = useTheme();
   return (
-    <Svg aria-hidden width={160} height={148} viewBox="0 0 130 120">
+    <Illustration viewBox="0 0 130 120">
       <Rect
         x={18}
         y={14}
@@ -67,7 +80,7 @@ export function NoteIllustration({color}) {
       <G transform="translate(44 10) rotate(6)">
         <Page />
       </G>
-    </Svg>
+    </Illustration>
   );
 }
 

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {createStyles, minimumTouchTarget} from '../theme';
+import {BAR_MAX_FONT_SCALE, createStyles, minimumTouchTarget} from '../theme';
 import Text from './text';
 import Touchable from './touchable';
 
@@ -24,6 +24,7 @@ export default function SegmentedControl({label, options, value, onChange}) {
                 weight={isSelected ? 'semibold' : 'medium'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
                 style={styles.title}>
                 {option.title}
               </Text>

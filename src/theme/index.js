@@ -8,6 +8,9 @@ export const PALETTE_KEYS = Object.keys(tokens.palette);
 export const GUTTER = 16;
 export const CONTENT_MAX_WIDTH = 700;
 
+/** Text in a bar can neither wrap nor scroll, so it scales less than other text. */
+export const BAR_MAX_FONT_SCALE = 1.3;
+
 /** Limits content to a readable width on tablets and centres it. */
 export const contentColumn = {
   width: '100%',

@@ -5,12 +5,11 @@ import Icon from '../icon';
 import Text from '../text';
 import Touchable from '../touchable';
 
-/** A row in a card: an optional `leading` element, a title, a detail and a tick. */
+/** A row in a card: a title, with optional `leading` and `trailing` elements and a tick. */
 export default function OptionCell({
   leading,
   title,
   titleColor,
-  detail,
   trailing,
   isChecked,
   ...props
@@ -23,11 +22,6 @@ export default function OptionCell({
       <Text color={titleColor} numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      {detail && (
-        <Text variant="subhead" color="secondaryText">
-          {detail}
-        </Text>
-      )}
       {isChecked && <Icon icon={Check} color="accentText" size={20} />}
       {trailing}
     </Touchable>

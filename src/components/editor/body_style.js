@@ -1,5 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {fontSize} from '../../theme';
+import {fontSize, GUTTER} from '../../theme';
+
+export const BODY_GUTTER = GUTTER + 4;
 
 // The input and the reading view share these, so that text does not shift
 // between them.

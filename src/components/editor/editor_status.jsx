@@ -1,19 +1,20 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import {contentColumn, GUTTER} from '../../theme';
+import {BAR_MAX_FONT_SCALE, contentColumn} from '../../theme';
 import {formatEditedTime} from '../../utils/dates';
 import {formatCount} from '../../utils/pluralize';
 import {useAnnouncement} from '../hooks/use_announcement';
 import {useStore} from '../hooks/use_store';
 import Icon from '../icon';
 import Text from '../text';
+import {BODY_GUTTER} from './body_style';
 
 const TEXT_PROPS = {
   variant: 'caption',
   color: 'secondaryText',
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.3,
+  maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
 };
 
 const CharacterCounter = observer(function CharacterCounter({draft}) {
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
-    paddingHorizontal: GUTTER + 4,
+    paddingHorizontal: BODY_GUTTER,
     paddingVertical: 7,
   },
   state: {flex: 1},

@@ -9,14 +9,16 @@ import DeadlineChip from '../notes/deadline_chip';
 import {PRIORITIES} from '../notes/priorities';
 import ReminderChips from '../reminders/reminder_chips';
 import ReminderSheet from '../reminders/reminder_sheet';
+import ScrollRow from '../scroll_row';
 import DeadlineSheet from '../sheets/deadline_sheet';
+import {BODY_GUTTER} from './body_style';
 import PriorityMenu from './priority_menu';
 
-/** Shows the values that are set on the open note. */
+/** Shows the values that are set on the open note, in one row, so that more chips do not move the text. */
 function NoteChips({draft, showDraftSheet}) {
   const priority = PRIORITIES[draft.priority];
   return (
-    <View style={styles.chips}>
+    <ScrollRow style={styles.scroll} contentContainerStyle={styles.chips}>
       {draft.deadline && (
         <DeadlineChip
           deadline={draft.deadline}
@@ -44,12 +46,13 @@ function NoteChips({draft, showDraftSheet}) {
           <Chip icon={SquareDot} title="Badge" />
         </View>
       )}
-    </View>
+    </ScrollRow>
   );
 }
 
 export default observer(NoteChips);
 
 const styles = StyleSheet.create({
-  chips: {minHeight: 8, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  scroll: {flexGrow: 0, marginHorizontal: -BODY_GUTTER},
+  chips: {minHeight: 8, gap: 6, paddingHorizontal: BODY_GUTTER},
 });

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {StyleSheet} from 'react-native';
-import {touchTarget} from '../../theme';
+import {BAR_MAX_FONT_SCALE, touchTarget} from '../../theme';
 import Icon from '../icon';
 import Text from '../text';
 import Touchable from '../touchable';
-import {HEADER_MAX_FONT_SCALE} from './header_button';
 
 export default function BackButton({title}) {
   const navigation = useNavigation();
@@ -25,7 +24,7 @@ export default function BackButton({title}) {
       {title && (
         <Text
           color="accentText"
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.title}>
           {title}
         </Text>

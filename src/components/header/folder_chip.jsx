@@ -1,13 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {observer} from 'mobx-react-lite';
 import {useWindowDimensions, View} from 'react-native';
-import {createStyles, touchTarget, useTheme} from '../../theme';
+import {
+  BAR_MAX_FONT_SCALE,
+  createStyles,
+  touchTarget,
+  useTheme,
+} from '../../theme';
 import {DEFAULT_FOLDER} from '../../utils/folder_names';
 import Icon from '../icon';
 import FolderPickerSheet from '../sheets/folder_picker_sheet';
 import Text from '../text';
 import Touchable from '../touchable';
-import {HEADER_MAX_FONT_SCALE} from './header_button';
 
 // The chip is centred, so the wider side's buttons reserve space on both sides.
 const HEADER_SIDE_WIDTH = 108;
@@ -40,7 +44,7 @@ function FolderChip({draft, showDraftSheet}) {
           variant="subhead"
           weight="semibold"
           numberOfLines={1}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.name}>
           {name}
         </Text>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect} from 'react';
 import {useBackHandler} from '../hooks/use_back_handler';
 import HeaderButton from './header_button';
+import SelectAllButton from './select_all_button';
 
 /**
  * Shows `options` in the navigation bar or, in select mode, the select mode's
@@ -19,15 +20,13 @@ export function useSelectionHeader({list, itemCount, options}) {
 
   useLayoutEffect(() => {
     const selectionOptions = {
-      headerLeft: () =>
-        isAllSelected ? (
-          <HeaderButton
-            title="Deselect all"
-            onPress={() => selection.setIds([])}
-          />
-        ) : (
-          <HeaderButton title="Select all" onPress={() => list.selectAll()} />
-        ),
+      headerLeft: () => (
+        <SelectAllButton
+          isAllSelected={isAllSelected}
+          onSelectAll={() => list.selectAll()}
+          onDeselectAll={() => selection.setIds([])}
+        />
+      ),
       headerRight: () => (
         <HeaderButton title="Done" isBold onPress={() => selection.stop()} />
       ),

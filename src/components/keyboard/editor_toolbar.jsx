@@ -7,17 +7,36 @@ import Pin from 'lucide-react-native/icons/pin';
 import SquareDot from 'lucide-react-native/icons/square-dot';
 import Trash from 'lucide-react-native/icons/trash';
 import {observer} from 'mobx-react-lite';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {contentColumn, touchTarget, useTheme} from '../../theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  contentColumn,
+  minimumTouchTarget,
+  touchTarget,
+  useTheme,
+} from '../../theme';
 import PriorityMenu from '../editor/priority_menu';
 import {useServices, useStore} from '../hooks/use_store';
 import {useNoteActions} from '../notes/use_note_actions';
 import PhotoToolbarButton from '../photos/photo_toolbar_button';
 import ReminderSheet from '../reminders/reminder_sheet';
+import ScrollRow from '../scroll_row';
 import ColorSheet from '../sheets/color_sheet';
 import DeadlineSheet from '../sheets/deadline_sheet';
 import Touchable from '../touchable';
 import ToolbarButton, {ToolbarIcon} from './toolbar_button';
+
+const BUTTON_COUNT = 8;
+const SIDE_PADDING = 4;
+
+/** Where the buttons overflow `width`, returns a gap that cuts one in half at the edge. */
+function getButtonGap(width) {
+  if (width >= BUTTON_COUNT * minimumTouchTarget + 2 * SIDE_PADDING) {
+    return 0;
+  }
+  const wholeButtonsWidth = width - SIDE_PADDING - minimumTouchTarget / 2;
+  const wholeButtonCount = Math.floor(wholeButtonsWidth / minimumTouchTarget);
+  return wholeButtonsWidth / wholeButtonCount - minimumTouchTarget;
+}
 
 function ColorButton({color, onPress}) {
   const {palette} = useTheme();
@@ -50,6 +69,7 @@ function EditorToolbar({draft, showDraftSheet}) {
   const {reminders, settings} = useStore();
   const {toast} = useServices();
   const {confirmDelete} = useNoteActions();
+  const gap = getButtonGap(useWindowDimensions().width);
 
   async function toggleBadge() {
     const badgeEnabled = !draft.badgeEnabled;
@@ -66,13 +86,9 @@ function EditorToolbar({draft, showDraftSheet}) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
+    <ScrollRow
       style={contentColumn}
-      contentContainerStyle={styles.buttons}>
+      contentContainerStyle={[styles.buttons, {gap}]}>
       <ColorButton
         color={draft.color}
         onPress={() => showDraftSheet(ColorSheet)}
@@ -110,7 +126,7 @@ function EditorToolbar({draft, showDraftSheet}) {
       />
       <PhotoToolbarButton draft={draft} />
       <ToolbarButton icon={Trash} label="Delete note" onPress={deleteNote} />
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
@@ -120,7 +136,7 @@ const styles = StyleSheet.create({
   buttons: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    paddingHorizontal: 8,
+    paddingHorizontal: SIDE_PADDING,
     paddingVertical: 4,
   },
   colorDot: {width: 22, height: 22, borderRadius: 11},

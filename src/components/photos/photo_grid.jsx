@@ -5,6 +5,7 @@ import {THEMES} from '../../theme';
 import {VIEWER_COLORS} from '../../theme/photos';
 import Checkmark from '../checkmark';
 import HeaderButton from '../header/header_button';
+import SelectAllButton from '../header/select_all_button';
 import {useBackHandler} from '../hooks/use_back_handler';
 import PhotoActionBar from './photo_action_bar';
 import PhotoTile from './photo_tile';
@@ -31,17 +32,17 @@ function PhotoGrid({photos, selection, onDone}) {
   const {rows} = photos;
   const allIds = rows.map(photo => photo.id);
   const selectedIds = allIds.filter(id => selection.ids.has(id));
-  const isAllSelected = selectedIds.length === allIds.length;
   useBackHandler(true, onDone);
 
   return (
     <>
       <ViewerHeader
-        title={`${selectedIds.length} selected`}
+        title={selection.title}
         left={
-          <HeaderButton
-            title={isAllSelected ? 'Deselect all' : 'Select all'}
-            onPress={() => selection.setIds(isAllSelected ? [] : allIds)}
+          <SelectAllButton
+            isAllSelected={selectedIds.length === allIds.length}
+            onSelectAll={() => selection.setIds(allIds)}
+            onDeselectAll={() => selection.setIds([])}
           />
         }
         right={<HeaderButton title="Done" isBold onPress={() => onDone()} />}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {BAR_MAX_FONT_SCALE} from '../../theme';
 import {VIEWER_COLORS} from '../../theme/photos';
-import {HEADER_MAX_FONT_SCALE} from '../header/header_button';
 import {useAnnouncement} from '../hooks/use_announcement';
 import Text from '../text';
 
@@ -23,7 +23,7 @@ export default function ViewerHeader({title, left, right}) {
           role="heading"
           variant="headline"
           numberOfLines={1}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.title}>
           {title}
         </Text>

@@ -1,13 +1,11 @@
 import dayjs from 'dayjs';
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
-import {createStyles, radius} from '../../theme';
+import {StyleSheet, View} from 'react-native';
 import {getDeadlineLabel, toDeadline} from '../../utils/deadline';
 import Button from '../button';
 import Card from '../card';
 import {useServices, useStore} from '../hooks/use_store';
-import Text from '../text';
-import Touchable from '../touchable';
+import QuickChoices from './quick_choices';
 import Sheet from './sheet';
 
 const QUICK_CHOICES = [
@@ -16,8 +14,14 @@ const QUICK_CHOICES = [
   {title: 'Next week', dayCount: 7},
 ];
 
+function getDeadlineChoices(now) {
+  return QUICK_CHOICES.map(({title, dayCount}) => {
+    const day = dayjs(now).add(dayCount, 'day');
+    return {title, detail: day.format('ddd D MMM'), value: toDeadline(day)};
+  });
+}
+
 function DeadlineSheet({draft, close}) {
-  const styles = useStyles();
   const {DatePicker} = useServices();
   const {now} = useStore().clock;
   const {deadline} = draft;
@@ -25,29 +29,6 @@ function DeadlineSheet({draft, close}) {
   function chooseDeadline(value) {
     draft.setProperties({deadline: value});
     close();
-  }
-
-  function renderChoice({title, dayCount}) {
-    const day = dayjs(now).add(dayCount, 'day');
-    const isSelected = toDeadline(day) === deadline;
-    return (
-      <Touchable
-        key={title}
-        role="radio"
-        aria-checked={isSelected}
-        onPress={() => chooseDeadline(toDeadline(day))}
-        style={[styles.choice, isSelected && styles.selectedChoice]}>
-        <Text
-          variant="subhead"
-          weight="semibold"
-          color={isSelected ? 'accentText' : 'text'}>
-          {title}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {day.format('ddd D MMM')}
-        </Text>
-      </Touchable>
-    );
   }
 
   // A calendar always highlights a day, and reports only a change from it.
@@ -79,9 +60,11 @@ function DeadlineSheet({draft, close}) {
           ))}
         </View>
       }>
-      <View role="radiogroup" aria-label="Quick choices" style={styles.row}>
-        {QUICK_CHOICES.map(renderChoice)}
-      </View>
+      <QuickChoices
+        choices={getDeadlineChoices(now)}
+        value={deadline}
+        onChange={chooseDeadline}
+      />
       <Card>
         <DatePicker
           mode="calendar"
@@ -98,16 +81,7 @@ function DeadlineSheet({draft, close}) {
 
 export default observer(DeadlineSheet);
 
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  choice: {
-    flexGrow: 1,
-    minWidth: '30%',
-    alignItems: 'center',
-    paddingVertical: 10,
-    borderRadius: radius.swatch,
-    backgroundColor: colors.surface,
-  },
-  selectedChoice: {backgroundColor: colors.accentTint},
   button: {flexGrow: 1, flexBasis: 120, paddingHorizontal: 12},
-}));
+});

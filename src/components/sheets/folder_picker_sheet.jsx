@@ -70,11 +70,15 @@ function FolderPickerSheet({title, currentFolderId, canChooseCurrent, close}) {
               key={folder.id}
               leading={<FolderSwatch color={folder.color} size={28} />}
               title={folder.name}
-              detail={isCurrent ? 'Current' : formatNumber(folder.noteCount)}
               trailing={
-                folder.pinned && (
-                  <Icon icon={Pin} color="secondaryText" size={15} />
-                )
+                <>
+                  {folder.pinned && (
+                    <Icon icon={Pin} color="secondaryText" size={15} />
+                  )}
+                  <Text variant="subhead" color="secondaryText">
+                    {isCurrent ? 'Current' : formatNumber(folder.noteCount)}
+                  </Text>
+                </>
               }
               disabled={isCurrent && !canChooseCurrent}
               onPress={() => close(folder)}

@@ -8,6 +8,11 @@ import Text from '../text';
 
 const NOTE_TITLES = ['Q1 budget', 'Stand-up', 'Reading list'];
 
+/** The widgets are a picture, so their text keeps its size. */
+function PictureText(props) {
+  return <Text allowFontScaling={false} {...props} />;
+}
+
 function Wallpaper() {
   const {isDark, palette} = useTheme();
   return (
@@ -37,22 +42,22 @@ function FolderWidget() {
     <View style={[styles.widget, styles.folder]}>
       <View style={styles.folderHeader}>
         <FolderSwatch color="blue" size={24} />
-        <Text
+        <PictureText
           variant="subhead"
           weight="semibold"
           style={styles.folderName}
           numberOfLines={1}>
           Work
-        </Text>
-        <Text variant="caption" color="secondaryText">
+        </PictureText>
+        <PictureText variant="caption" color="secondaryText">
           12
-        </Text>
+        </PictureText>
       </View>
       {NOTE_TITLES.map(title => (
         <View key={title} style={styles.row}>
-          <Text variant="caption" weight="medium" numberOfLines={1}>
+          <PictureText variant="caption" weight="medium" numberOfLines={1}>
             {title}
-          </Text>
+          </PictureText>
         </View>
       ))}
     </View>
@@ -63,14 +68,19 @@ function NoteWidget() {
   const styles = useStyles();
   return (
     <View style={[styles.widget, styles.note]}>
-      <Text variant="subhead" weight="semibold" numberOfLines={1}>
+      <PictureText variant="subhead" weight="semibold" numberOfLines={1}>
         Groceries
-      </Text>
-      <Text variant="caption" color="secondaryText" numberOfLines={3}>
+      </PictureText>
+      <PictureText variant="caption" color="secondaryText" numberOfLines={3}>
         {'Oat milk, eggs\nTwo lemons\nCoffee beans'}
-      </Text>
+      </PictureText>
       <View style={styles.chip}>
-        <Chip icon={Calendar} title="Today" tone="accent" />
+        <Chip
+          icon={Calendar}
+          title="Today"
+          tone="accent"
+          allowFontScaling={false}
+        />
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {BODY_GUTTER} from '../../components/editor/body_style';
 import EditorStatus from '../../components/editor/editor_status';
 import NoteBody from '../../components/editor/note_body';
 import NoteChips from '../../components/editor/note_chips';
@@ -19,7 +20,7 @@ import FolderChip from '../../components/header/folder_chip';
 import {useDraft} from '../../components/hooks/use_draft';
 import EditorToolbar from '../../components/keyboard/editor_toolbar';
 import PhotoStrip from '../../components/photos/photo_strip';
-import {contentColumn, createStyles, GUTTER, useTheme} from '../../theme';
+import {contentColumn, createStyles, useTheme} from '../../theme';
 
 // The status line and the toolbar, which sit on the keyboard, and one text line.
 const CARET_CLEARANCE = 116;
@@ -123,7 +124,7 @@ export default observer(EditorScreen);
 const useStyles = createStyles(({colors}) => ({
   scroll: {flex: 1},
   scrollContent: {flexGrow: 1},
-  content: {...contentColumn, flexGrow: 1, paddingHorizontal: GUTTER + 4},
+  content: {...contentColumn, flexGrow: 1, paddingHorizontal: BODY_GUTTER},
   filler: {flexGrow: 1, minHeight: 64},
   toolbar: {
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -1,9 +1,9 @@
-import {openApp, PHONE} from './app';
+import {openApp, PHONE, SMALL_PHONE} from './app';
 
 const VARIANTS = {
   light: {colorScheme: 'light', viewport: PHONE},
   dark: {colorScheme: 'dark', viewport: PHONE},
-  small: {colorScheme: 'light', viewport: {width: 320, height: 568}},
+  small: {colorScheme: 'light', viewport: SMALL_PHONE},
   tablet: {colorScheme: 'dark', viewport: {width: 820, height: 1180}},
 };
 

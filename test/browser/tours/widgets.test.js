@@ -4,7 +4,7 @@ import {defineTour} from '../support/screenshots';
 defineTour('Widget help', {}, async (page, capture) => {
   await pressButton(page, 'Settings');
   await pressButton(page, 'How to add a widget');
-  await capture('widget_help_ios');
+  await capture('widget-help-ios');
 
   await goBack(page);
   await page.evaluate(() => {
@@ -12,5 +12,5 @@ defineTour('Widget help', {}, async (page, capture) => {
   });
   await pressButton(page, 'How to add a widget');
   await getText(page, 'Looking for an older note?').scrollIntoViewIfNeeded();
-  await capture('widget_help_android');
+  await capture('widget-help-android');
 });

@@ -1,21 +1,13 @@
-import {observer} from 'mobx-react-lite';
-import {ScrollView} from 'react-native';
 import {createStyles, GUTTER, radius} from '../../theme';
-import {formatTime} from '../../utils/dates';
-import {formatFireAt} from '../../utils/recurrence';
-import {getQuickChoices} from '../../utils/reminder_input';
-import {useStore} from '../hooks/use_store';
+import ScrollRow from '../scroll_row';
 import Text from '../text';
 import Touchable from '../touchable';
 
-/** Shortcuts to common times. The one that equals the date `value` is selected. */
-function QuickChoices({deadline, value, onChange}) {
+/** A sheet's shortcuts to common values. Each choice is `{title, detail, value}`. */
+export default function QuickChoices({choices, value, onChange}) {
   const styles = useStyles();
-  const {is24Hour} = useStore().clock;
-  const choices = getQuickChoices(Date.now(), deadline);
-  const selectedChoice = choices.find(
-    ({date}) => formatFireAt(date) === formatFireAt(value),
-  );
+  // Two choices can have the same value.
+  const selectedChoice = choices.find(choice => choice.value === value);
 
   function renderChoice(choice) {
     const isSelected = choice === selectedChoice;
@@ -24,7 +16,7 @@ function QuickChoices({deadline, value, onChange}) {
         key={choice.title}
         role="radio"
         aria-checked={isSelected}
-        onPress={() => onChange(choice.date)}
+        onPress={() => onChange(choice.value)}
         style={[styles.choice, isSelected && styles.selectedChoice]}>
         <Text
           variant="caption"
@@ -33,27 +25,22 @@ function QuickChoices({deadline, value, onChange}) {
           {choice.title}
         </Text>
         <Text variant="caption" color="secondaryText">
-          {formatTime(choice.date, is24Hour)}
+          {choice.detail}
         </Text>
       </Touchable>
     );
   }
 
   return (
-    <ScrollView
+    <ScrollRow
       role="radiogroup"
       aria-label="Quick choices"
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
       style={styles.scroll}
       contentContainerStyle={styles.choices}>
       {choices.map(renderChoice)}
-    </ScrollView>
+    </ScrollRow>
   );
 }
-
-export default observer(QuickChoices);
 
 const useStyles = createStyles(({colors}) => ({
   // Choices that do not fit scroll to the edge of the sheet.
