@@ -50,6 +50,16 @@ test('a paste past the limit leaves the text as it was', async () => {
   expect(await getNoteInput(page).inputValue()).toBe('Keep this');
 });
 
+test('a paste past the limit leaves the caret where it was', async () => {
+  const page = await startNote('Keep this');
+  await page.keyboard.press('Home');
+  await page.keyboard.insertText('a'.repeat(100000));
+
+  await page.keyboard.type('1. ');
+
+  expect(await getNoteInput(page).inputValue()).toBe('1. Keep this');
+});
+
 test('the caret stays above the toolbar at the end of a long note', async () => {
   const page = await startNote('Line\n'.repeat(200));
 

@@ -8,7 +8,13 @@ import {BODY_TEXT_PROPS, bodyStyles} from './body_style';
  * small because it renders on each keystroke. Each new `caretRequest` focuses
  * it with that selection.
  */
-function BodyInput({draft, caretRequest, onCaretChange, ...props}) {
+function BodyInput({
+  draft,
+  caretRequest,
+  onCaretChange,
+  onEditRefused,
+  ...props
+}) {
   const input = useRef(null);
   const [servedRequest, setServedRequest] = useState(null);
 
@@ -20,6 +26,13 @@ function BodyInput({draft, caretRequest, onCaretChange, ...props}) {
     }
   }, [caretRequest]);
 
+  function handleChangeText(text) {
+    draft.setBody(text);
+    if (draft.body !== text) {
+      onEditRefused();
+    }
+  }
+
   return (
     <TextField
       ref={input}
@@ -30,7 +43,7 @@ function BodyInput({draft, caretRequest, onCaretChange, ...props}) {
       autoFocus={Boolean(caretRequest)}
       selection={caretRequest === servedRequest ? undefined : caretRequest}
       value={draft.body}
-      onChangeText={draft.setBody}
+      onChangeText={handleChangeText}
       onSelectionChange={event =>
         onCaretChange(event.nativeEvent.selection.end)
       }

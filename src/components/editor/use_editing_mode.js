@@ -51,6 +51,8 @@ export function useEditingMode(draft, shouldStartEditing) {
     onCaretChange: offset => {
       caretOffset.current = offset;
     },
+    // Restoring the text moves the caret.
+    onEditRefused: () => startEditing(caretOffset.current),
     onFocus: () => setIsEditing(true),
     onBlur: () => {
       setCaretRequest(undefined);

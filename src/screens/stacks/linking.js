@@ -21,7 +21,7 @@ const LINKING_CONFIG = {
 };
 
 /** Returns the `{name, params}` that `url` matches, or null if it is malformed. */
-export function parseLink(url) {
+function parseLink(url) {
   if (url.slice(0, LINK_PREFIX.length).toLowerCase() !== LINK_PREFIX) {
     return null;
   }

@@ -2,7 +2,7 @@ import {launchChromium} from './chromium.mjs';
 
 export const PHONE = {width: 390, height: 844};
 export const SMALL_PHONE = {width: 320, height: 568};
-export const START_TIME = '2027-01-10T09:41:00';
+const START_TIME = '2027-01-10T09:41:00';
 
 let browser;
 let consoleProblems = [];
