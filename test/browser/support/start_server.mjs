@@ -12,7 +12,8 @@ export default async function startServer() {
     // A dependency missing from a stale cache would reload a page under test.
     cacheDir: '../node_modules/.vite/test',
     optimizeDeps: {force: true},
-    server: {port: 0, watch: null},
+    // So would an edit. Vite drops `watch: null` when it merges the config file.
+    server: {port: 0, watch: {ignored: ['**']}},
   });
   await server.listen();
   globalThis.previewServer = server;
