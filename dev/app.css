@@ -123,6 +123,11 @@ div[aria-hidden='true'][style*='display: none'] {
   visibility: hidden;
 }
 
+/* Reanimated makes an entering row visible with an inline style. */
+div[aria-hidden='true'][style*='display: none'] [style*='visibility'] {
+  visibility: hidden !important;
+}
+
 /* On a phone, measureLayout ignores the scroll offset. On the web it subtracts
    that of each offset parent, which misplaces a drag in a scrolled list. */
 div[data-testid='draggable-list'] {
