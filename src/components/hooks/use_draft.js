@@ -7,9 +7,7 @@ export function useDraft(noteId) {
   const draft = useMemo(() => editor.getDraft(noteId), [editor, noteId]);
 
   useEffect(() => {
-    if (!draft.isNew) {
-      draft.load();
-    }
+    draft.load();
     return editor.retainDraft(draft);
   }, [editor, draft]);
 
