@@ -24,7 +24,13 @@ function toAction({title, symbol, isChecked, isDestructive}, colors) {
  * `{title, onPress, symbol, isChecked, isDestructive}`, with distinct titles.
  * A menu that opens on a tap is a button named `label`.
  */
-export default function Menu({sections, label, opensOnLongPress, children}) {
+export default function Menu({
+  sections,
+  label,
+  opensOnLongPress,
+  onOpen,
+  children,
+}) {
   const {colors, scheme} = useTheme();
   const actionSections = sections.map(items =>
     items.map(item => toAction(item, colors)),
@@ -53,6 +59,7 @@ export default function Menu({sections, label, opensOnLongPress, children}) {
       preferredMenuElementOrder="fixed"
       shouldOpenOnLongPress={Boolean(opensOnLongPress)}
       themeVariant={scheme}
+      onOpenMenu={onOpen}
       onPressAction={handlePressAction}
       // On iOS the menu view is the accessibility element, and on Android its child.
       {...(Platform.OS === 'ios' &&
