@@ -7,7 +7,7 @@ import {createServices} from './services';
 import {emulateTouchBehavior} from './touch_behavior';
 
 /** The preview's entry point. The panel and the browser tests use `window.jotfold`. */
-export async function render(container) {
+export default async function renderApp(container) {
   const services = await createServices();
   const store = createRootStore(services);
 

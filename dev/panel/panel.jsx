@@ -103,6 +103,6 @@ function Preview() {
   );
 }
 
-export function render(container) {
+export default function renderPanel(container) {
   createRoot(container).render(<Preview />);
 }

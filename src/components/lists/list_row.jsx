@@ -25,13 +25,13 @@ function getHandleProps(onDrag) {
 }
 
 function getMoveActions(list, row) {
-  const move = offset => {
+  const moveByOffset = offset => {
     const index = list.rows.findIndex(({id}) => id === row.id);
     list.reorderRow(index, index + offset);
   };
   return [
-    {title: 'Move up', onPress: () => move(-1)},
-    {title: 'Move down', onPress: () => move(1)},
+    {title: 'Move up', onPress: () => moveByOffset(-1)},
+    {title: 'Move down', onPress: () => moveByOffset(1)},
   ];
 }
 
