@@ -93,7 +93,10 @@ module.exports = {
     },
     ...LAYERS.map(createLayerOverride),
     {files: ['*.mjs'], parser: '@babel/eslint-parser'},
-    {files: ['dev/**', 'test/browser/**'], env: {browser: true}},
+    {
+      files: ['bench/browser.mjs', 'dev/**', 'test/browser/**'],
+      env: {browser: true},
+    },
     {files: ['bench/**', 'scripts/**', '*.mjs'], env: {node: true}},
     {files: ['test/**'], env: {jest: true, node: true}},
   ],
