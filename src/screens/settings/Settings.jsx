@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import {version} from '../../../package.json';
+import {version} from '../../../app.json';
 import Card from '../../components/card';
 import OptionCell from '../../components/cells/option_cell';
 import {useScreenOpener} from '../../components/hooks/use_screen_opener';
