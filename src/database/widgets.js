@@ -46,10 +46,10 @@ export function listCatalogFolders(database) {
 }
 
 /**
- * Returns the ids of the `limit` most recently edited pinned notes, then of the
- * others among the `limit` most recently edited notes.
+ * Returns the ids of the `pinnedLimit` most recently edited pinned notes, then
+ * of the others among the `recentLimit` most recently edited notes.
  */
-export async function listCatalogNoteIds(database, limit) {
+export async function listCatalogNoteIds(database, {pinnedLimit, recentLimit}) {
   const rows = await database.executeQuery(
     `SELECT id FROM notes
     WHERE sequence IN (
@@ -63,7 +63,7 @@ export async function listCatalogNoteIds(database, limit) {
       )
     )
     ORDER BY pinned DESC, updatedAt DESC, sequence DESC`,
-    [limit, limit],
+    [pinnedLimit, recentLimit],
   );
   return rows.map(row => row.id);
 }

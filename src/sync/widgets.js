@@ -15,8 +15,9 @@ import {
   parseTargetKey,
 } from './widgets_snapshots';
 
-// Bounds the catalog, which an iOS widget decodes within about 30 MB of memory.
+// These bound the catalog, which an iOS widget decodes within about 30 MB of memory.
 export const CATALOG_NOTE_LIMIT = 500;
+const CATALOG_PINNED_NOTE_LIMIT = 250;
 
 // Awaiting a query between batches lets the JS thread handle taps.
 const NOTE_BATCH_SIZE = 50;
@@ -60,7 +61,10 @@ async function createCatalogDocument(database) {
   const snapshots = await createSnapshots(
     database,
     await listCatalogFolders(database),
-    await listCatalogNoteIds(database, CATALOG_NOTE_LIMIT),
+    await listCatalogNoteIds(database, {
+      pinnedLimit: CATALOG_PINNED_NOTE_LIMIT,
+      recentLimit: CATALOG_NOTE_LIMIT,
+    }),
   );
   return {snapshots, deletedKeys: []};
 }
